@@ -1,0 +1,55 @@
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const prettier = require('eslint-config-prettier/flat');
+
+const app = 'apps/mobile';
+const src = (folder) => `${app}/src/${folder}`;
+const features = readdirSync(join(__dirname, src('features')));
+const tests = ['**/*.test.*', '**/test/**', '**/e2e/**'];
+
+// Imports run one way: routes → features → components and services → packages.
+const zones = [
+  { target: 'packages', from: 'apps' },
+  { target: 'packages/core', from: 'packages/places' },
+  { target: `${app}/src`, from: `${app}/app` },
+  { target: ['components', 'services', 'theme'].map(src), from: src('features') },
+  { target: ['components', 'services', 'theme', 'features'].map(src), from: src('navigation') },
+  { target: ['services', 'theme'].map(src), from: src('components') },
+  ...features.map((name) => ({
+    target: src(`features/${name}`),
+    from: src('features'),
+    except: [name],
+  })),
+];
+
+module.exports = defineConfig([
+  globalIgnores(['**/dist', '**/.expo', '**/test-results']),
+  expo,
+  prettier,
+  {
+    settings: {
+      'import/resolver': { typescript: { project: join(__dirname, app, 'tsconfig.json') } },
+    },
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+    },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    ignores: tests,
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+    },
+  },
+  {
+    files: ['packages/**'],
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['react', 'react-*', 'expo', 'expo-*'] }],
+    },
+  },
+]);
