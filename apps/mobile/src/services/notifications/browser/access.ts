@@ -1,0 +1,20 @@
+import type { Hindrance } from '@route-alarm/core';
+import { unlockAudio } from './speaker';
+
+export async function hindrances(): Promise<Hindrance[]> {
+  // Safari on an iPhone has no notifications to allow. A secure page can still ring by itself.
+  if (!('Notification' in globalThis)) return isSecureContext ? [] : ['permission'];
+  if (Notification.permission === 'granted') return [];
+  return [Notification.permission === 'default' ? 'unasked' : 'permission'];
+}
+
+/** Awaits nothing before the prompt: browsers allow it, and sound, only inside a tap. */
+export async function askToNotify(): Promise<void> {
+  unlockAudio();
+  if (globalThis.Notification?.permission === 'default') await Notification.requestPermission();
+}
+
+/** A page cannot open the browser's settings, so the prompt is the only fix. */
+export async function openFix(hindrance: Hindrance): Promise<void> {
+  if (hindrance === 'unasked') await askToNotify();
+}

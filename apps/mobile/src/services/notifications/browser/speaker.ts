@@ -1,0 +1,32 @@
+import { renderChime, SAMPLE_RATE } from '../chimes';
+import type { Sound } from '../sounds';
+
+let context: AudioContext | undefined;
+let playing: AudioBufferSourceNode | undefined;
+
+/** A browser keeps a page silent until this has been called inside a tap. */
+export function unlockAudio(): AudioContext {
+  context ??= new AudioContext();
+  void context.resume();
+  return context;
+}
+
+export function hush(): void {
+  playing?.stop();
+  playing = undefined;
+}
+
+export function play(sound: Sound): void {
+  hush();
+  const audio = unlockAudio();
+  const samples = renderChime(sound);
+  const buffer = audio.createBuffer(1, samples.length, SAMPLE_RATE);
+  buffer.copyToChannel(samples, 0);
+  const source = audio.createBufferSource();
+  source.buffer = buffer;
+  source.connect(audio.destination);
+  source.start();
+  playing = source;
+  // While audio is locked the sound only waits, and would start at a tap hours later.
+  setTimeout(() => source.stop(), buffer.duration * 1000 + 1000);
+}
