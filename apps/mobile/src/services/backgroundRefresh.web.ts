@@ -1,0 +1,5 @@
+// A closed page runs nothing, so a browser refreshes only while the app is open.
+
+export function defineBackgroundRefresh(_run: () => Promise<void>): void {}
+
+export async function registerBackgroundRefresh(): Promise<void> {}

@@ -1,0 +1,66 @@
+import type { Point } from '@route-alarm/core';
+import * as Linking from 'expo-linking';
+import * as Location from 'expo-location';
+
+const PROMPT_LIMIT_MS = 12_000;
+const FIX_LIMIT_MS = 8000;
+const QUICK_LIMIT_MS = 1000;
+/** An older position may be from before the user travelled. */
+const RECENT_MS = 5 * 60_000;
+
+/** Undefined if the work fails or takes too long. The library has no time limit of its own. */
+function within<T>(limitMs: number, work: Promise<T>): Promise<T | undefined> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => resolve(undefined), limitMs);
+    work.then(resolve, () => resolve(undefined)).finally(() => clearTimeout(timer));
+  });
+}
+
+function pointOf(position: Location.LocationObject | null | undefined): Point | undefined {
+  return position ? { lat: position.coords.latitude, lng: position.coords.longitude } : undefined;
+}
+
+async function gainAccess(): Promise<boolean> {
+  if ((await locationAccess()) === 'granted') return true;
+  return (await Location.requestForegroundPermissionsAsync()).granted;
+}
+
+export async function locationAccess(): Promise<'granted' | 'denied' | 'unasked'> {
+  const { granted, status } = await Location.getForegroundPermissionsAsync();
+  if (granted) return 'granted';
+  return status === 'undetermined' ? 'unasked' : 'denied';
+}
+
+/** Shows the prompt, or the system settings once a phone will no longer show it. */
+export async function askForLocation(): Promise<void> {
+  const { granted, canAskAgain } = await Location.getForegroundPermissionsAsync();
+  if (granted || canAskAgain) await within(PROMPT_LIMIT_MS, gainAccess());
+  else await Linking.openSettings();
+}
+
+/** The start of a trip. Asks for permission, and never rejects. */
+export async function locate(): Promise<Point | undefined> {
+  if (!(await within(PROMPT_LIMIT_MS, gainAccess()))) return undefined;
+  // Without `maximumAge`, which only browsers read, they answer with a position of any age.
+  const options = { accuracy: Location.Accuracy.Balanced, maximumAge: 0 };
+  return pointOf(
+    (await within(FIX_LIMIT_MS, Location.getCurrentPositionAsync(options))) ??
+      (await within(QUICK_LIMIT_MS, Location.getLastKnownPositionAsync({ maxAge: RECENT_MS }))),
+  );
+}
+
+async function anyPosition(): Promise<Location.LocationObject | undefined> {
+  if ((await locationAccess()) !== 'granted') return undefined;
+  return (
+    (await Location.getLastKnownPositionAsync()) ??
+    Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.Low,
+      mayShowUserSettingsDialog: false,
+    })
+  );
+}
+
+/** Good enough to rank search results. Never prompts and never rejects. */
+export async function roughPosition(): Promise<Point | undefined> {
+  return pointOf(await within(QUICK_LIMIT_MS, anyPosition()));
+}
