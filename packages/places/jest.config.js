@@ -1,0 +1,4 @@
+module.exports = {
+  roots: ['src'],
+  transform: { '\\.ts$': '@swc/jest' },
+};

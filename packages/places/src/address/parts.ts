@@ -1,0 +1,123 @@
+import { LINKING_WORDS, STATION_WORDS } from '../text/vocabulary';
+import { foldWords, hasDigit, wordSet } from '../text/words';
+
+const STREET_ENDINGS = wordSet(`st street rd road av ave avenue blvd boulevard ln lane dr drive way
+  ct court pl place sq square ter terrace close crescent cres hwy highway pkwy parkway cir circle
+  trail trl row mews walk plaza pike tpke turnpike broadway alley parade str strasse platz allee`);
+const STREET_OPENINGS = wordSet(`rue avenue av boulevard bd place quai chemin allee via viale piazza
+  corso calle carrer avenida plaza paseo rua ul ulica`);
+const JOINED_STREET =
+  /.{3}(?:strasse|str|weg|platz|allee|gasse|damm|straat|laan|gracht|gatan|vej)$/;
+const UNIT_WORDS = wordSet('apt apartment suite ste unit flat floor fl room building bldg box');
+const QUADRANTS = wordSet('n s e w ne nw se sw');
+/** "New Boston" is not Boston. */
+const NAME_OPENINGS = wordSet(`new old little great north south east west upper lower port fort
+  mount lake st saint san santa bad`);
+
+/** A stretch of the text that may name a town, station, state or country. */
+export interface Locality {
+  words: string[];
+  /** Set where nothing but a guess parts it from the words before it. */
+  guessed: boolean;
+  /** As in "10115 Berlin". */
+  afterPostcode: boolean;
+}
+
+export interface AddressParts {
+  words: string[];
+  hasStreet: boolean;
+  /** Each way to read the text outside the street, likeliest first. */
+  readings: Locality[][];
+}
+
+/** Where the street's name ends in a run of words, or 0 if the run shows no street. */
+function streetEnd(run: string[], afterNumber: boolean): number {
+  const last = run.findIndex(
+    (word, index) =>
+      JOINED_STREET.test(word) ||
+      // A leading "St" is a saint, unless it ends a numbered street: "5th St".
+      (STREET_ENDINGS.has(word) && (index > 0 || afterNumber || word === 'broadway')),
+  );
+  if (last < 0 || STATION_WORDS.has(run[last + 1] ?? '')) return 0;
+  let end = last + 1;
+  const continues = (word = ''): boolean =>
+    QUADRANTS.has(word) || (STREET_ENDINGS.has(word) && (word !== 'st' || end === run.length - 1));
+  while (continues(run[end])) end++;
+  return end;
+}
+
+interface Run {
+  words: string[];
+  /** The numbers and postcodes just before it, since the last comma. */
+  numbers: string[];
+}
+
+/** The stretches of words between commas and numbers, less "Flat 2" and the like. */
+function runsOf(text: string): Run[] {
+  return text.split(/[,;\n()]| [-–] /).flatMap((segment) => {
+    const runs: Run[] = [{ words: [], numbers: [] }];
+    const words = foldWords(segment);
+    words.forEach((word, index) => {
+      const run = runs[runs.length - 1]!;
+      // FL before a ZIP code is Florida.
+      if (UNIT_WORDS.has(word) && /^(?:[a-z]?\d{1,4}[a-z]?|[a-z])$/.test(words[index + 1] ?? ''))
+        return;
+      if (!hasDigit(word)) run.words.push(word);
+      else if (run.words.length === 0) run.numbers.push(word);
+      else runs.push({ words: [], numbers: [word] });
+    });
+    return runs.filter((run) => run.words.length > 0);
+  });
+}
+
+/** Where a town might start in words that nothing divides, as in "rue de Rivoli Paris". */
+function guessedTails(words: string[]): Locality[] {
+  const first = words.findIndex((word) => !STREET_OPENINGS.has(word) && !LINKING_WORDS.has(word));
+  return words.flatMap((_, start) =>
+    first >= 0 && start > first && !NAME_OPENINGS.has(words[start - 1]!)
+      ? [{ words: words.slice(start), guessed: true, afterPostcode: false }]
+      : [],
+  );
+}
+
+/** Sets the street aside, since streets are so often named after other towns. */
+export function splitAddress(text: string): AddressParts {
+  const words = foldWords(text);
+  const runs = runsOf(text);
+  let before: Locality[] = [];
+  let after: Locality[] = [];
+  let undivided: string[] = [];
+  let hasStreet = false;
+
+  runs.forEach((run, index) => {
+    const number = run.numbers[run.numbers.length - 1] ?? '';
+    const numbered = run.numbers.length > 1 || (index > 0 && /^\d{1,3}$/.test(number));
+    const opensStreet = !numbered && STREET_OPENINGS.has(run.words[0]!);
+    // Past the street, such a word is part of a town's name: "Federal Way", "Port St Lucie".
+    const end = opensStreet || (hasStreet && !number) ? 0 : streetEnd(run.words, numbered);
+    const afterPostcode = /^\d{4,6}$/.test(number) && (index > 0 || runs.length <= 2);
+    const followsHouseNumber = index === 0 && number !== '' && !afterPostcode;
+
+    if (end > 0 || opensStreet || followsHouseNumber) {
+      if (!hasStreet) before = after;
+      after = [];
+      hasStreet = true;
+      undivided = end > 0 ? [] : run.words;
+      if (end === 0 || end === run.words.length) return;
+    } else if (index === 0) {
+      undivided = run.words;
+    }
+    after.push({
+      words: run.words.slice(end),
+      guessed: false,
+      afterPostcode: afterPostcode && end === 0,
+    });
+  });
+
+  const rest = hasStreet ? after : after.slice(1);
+  const guesses = guessedTails(undivided).map((tail) => [tail, ...rest]);
+  const plain = after.length > 0 ? after : before;
+  // A station among the first words says more than the town after them; a guessed town says less.
+  const stationFirst = !hasStreet && undivided.some((word) => STATION_WORDS.has(word));
+  return { words, hasStreet, readings: stationFirst ? [...guesses, plain] : [plain, ...guesses] };
+}

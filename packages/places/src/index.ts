@@ -1,0 +1,3 @@
+export { NoPlaceFound } from './errors';
+export { describeKind, placeAsTyped, placeAtPoint } from './place';
+export { createPlaceSearch } from './search';

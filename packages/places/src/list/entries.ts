@@ -1,0 +1,38 @@
+import type { Place } from '@route-alarm/core';
+import { identify } from '../place';
+import type { Gazetteer } from './gazetteer';
+import type { ZipCode } from './zips';
+
+const MOST_TOWNS_SHOWN = 2;
+
+/** Such as "Park Slope, Brooklyn, New York, United States". */
+function areaOf(list: Gazetteer, row: number): string {
+  const ancestors = list.ancestors(row);
+  const towns = ancestors.filter((ancestor) => list.kind(ancestor) === 'town');
+  const shown = [...towns.slice(0, MOST_TOWNS_SHOWN), ...ancestors.slice(towns.length)];
+  return [...new Set(shown.map((ancestor) => list.name(ancestor)))].join(', ');
+}
+
+export function placeOfRow(list: Gazetteer, row: number): Place {
+  const kind = list.kind(row);
+  const name = list.name(row);
+  const point = list.point(row);
+  return {
+    ...identify(kind, name, point),
+    name,
+    address: areaOf(list, row),
+    kind: kind === 'station' ? 'station' : 'poi',
+    ...point,
+  };
+}
+
+export function placeOfZip(list: Gazetteer, { code, town, state, lat, lng }: ZipCode): Place {
+  return {
+    ...identify('zip', code),
+    name: code,
+    address: `${town}, ${list.name(state)}, ${areaOf(list, state)}`,
+    kind: 'poi',
+    lat,
+    lng,
+  };
+}

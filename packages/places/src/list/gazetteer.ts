@@ -1,0 +1,105 @@
+import type { Point } from '@route-alarm/core';
+import {
+  EDIT,
+  ENTRY_KINDS,
+  FACTS,
+  LAT_STEP,
+  LNG_STEP,
+  RANKS,
+  ZERO,
+  readNumber,
+  roundDegrees,
+  type EntryKind,
+  type PackedList,
+} from './format';
+
+const BLOCK_BITS = 5;
+
+/** Reads entries, by row number, straight from the packed strings. Unpacking all would be slow. */
+export class Gazetteer {
+  readonly packed: PackedList;
+  readonly size: number;
+  private readonly starts: Int32Array;
+  /** The row at the start of each block of text, to get from a match to its row. */
+  private readonly blockRows: Int32Array;
+
+  constructor(packed: PackedList) {
+    const { names } = packed;
+    const size = packed.facts.length / FACTS.width;
+    const starts = new Int32Array(size + 1);
+    const blockRows = new Int32Array((names.length >> BLOCK_BITS) + 1);
+    for (let row = 0, end = 0, block = 0; row < size; row++) {
+      end = starts[row + 1] = names.indexOf('\n', end) + 1;
+      while (block << BLOCK_BITS < end) blockRows[block++] = row;
+    }
+    this.packed = packed;
+    this.size = size;
+    this.starts = starts;
+    this.blockRows = blockRows;
+  }
+
+  rowAt(offset: number): number {
+    let row = this.blockRows[offset >> BLOCK_BITS]!;
+    while (this.starts[row + 1]! <= offset) row++;
+    return row;
+  }
+
+  kind(row: number): EntryKind {
+    return ENTRY_KINDS[(this.grade(row) / RANKS) | 0]!;
+  }
+
+  /** Importance, from 0 for a tram stop to about 20 for a world capital. */
+  rank(row: number): number {
+    return this.grade(row) % RANKS;
+  }
+
+  point(row: number): Point {
+    const start = row * FACTS.width;
+    return {
+      lat: roundDegrees(readNumber(this.packed.facts, start, FACTS.lat) * LAT_STEP - 90),
+      lng: roundDegrees(readNumber(this.packed.facts, start, FACTS.lng) * LNG_STEP - 180),
+    };
+  }
+
+  /** What the entry lies in. A country gives itself. */
+  parent(row: number): number {
+    return readNumber(this.packed.facts, row * FACTS.width, FACTS.parent);
+  }
+
+  /** Everything the entry lies in, from its neighbourhood out to its country. */
+  ancestors(row: number): number[] {
+    const parent = this.parent(row);
+    return parent === row ? [] : [parent, ...this.ancestors(parent)];
+  }
+
+  /** The folded words of its name, then of each other name and code. */
+  wordings(row: number): string[][] {
+    const [names = ''] = this.line(row);
+    return names
+      .toLowerCase()
+      .split('|')
+      .map((name) => name.split(' '));
+  }
+
+  /** Its name with the accents, case and punctuation put back. */
+  name(row: number): string {
+    const [names = '', spelling = ''] = this.line(row);
+    let [rest = ''] = names.split('|');
+    let name = '';
+    for (let at = 0; at < spelling.length; at += EDIT.width) {
+      const keep = readNumber(spelling, at, EDIT.keep);
+      const edit = this.packed.edits[readNumber(spelling, at, EDIT.index)]!;
+      name += rest.slice(0, keep) + edit.slice(1);
+      rest = rest.slice(keep + edit.charCodeAt(0) - ZERO);
+    }
+    return name + rest;
+  }
+
+  private grade(row: number): number {
+    return this.packed.facts.charCodeAt(row * FACTS.width + FACTS.grade[0]) - ZERO;
+  }
+
+  private line(row: number): string[] {
+    return this.packed.names.slice(this.starts[row], this.starts[row + 1]! - 1).split('\t');
+  }
+}
