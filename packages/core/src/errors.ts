@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 export type RefusalCode =
   | 'invalid'
   | 'too-soon'
@@ -17,4 +19,18 @@ export class Refusal extends Error {
     this.name = 'Refusal';
     this.code = code;
   }
+}
+
+/** The cleaned input, or a refusal with the first thing that is wrong with it. */
+export function accept<T>(schema: v.GenericSchema<unknown, T>, input: unknown): T {
+  const result = v.safeParse(schema, input);
+  if (!result.success) throw new Refusal('invalid', result.issues[0].message);
+  return result.output;
+}
+
+export function wholeNumber(min: number, max: number, message: string): v.GenericSchema<number> {
+  return v.pipe(
+    v.number(message),
+    v.check((value) => Number.isInteger(value) && value >= min && value <= max, message),
+  );
 }

@@ -1,0 +1,5 @@
+module.exports = {
+  transform: { '\\.ts$': '@swc/jest' },
+  testEnvironment: './test/zoneEnvironment.js',
+  testTimeout: 120_000,
+};

@@ -1,0 +1,51 @@
+import dayjs from 'dayjs';
+import type { Route } from '../travel/route';
+
+const BASE_MINUTES = 5;
+const MINUTES_PER_TRANSFER = 3;
+const LONG_TRIP_KM = 20;
+const LONG_TRIP_MINUTES = 5;
+const MOST_MINUTES = 30;
+/** In minutes of the day, both ends included. */
+const RUSH_HOURS = [
+  [7 * 60, 9 * 60 + 30],
+  [17 * 60, 19 * 60 + 30],
+] as const;
+
+export interface BufferLine {
+  reason: 'base' | 'rush-hour' | 'transfers' | 'distance' | 'cap';
+  /** Negative on the cap's line, so that the lines always add up to the buffer. */
+  minutes: number;
+}
+
+export function isRushHour(instant: number): boolean {
+  const local = dayjs(instant);
+  if (local.day() === 0 || local.day() === 6) return false;
+  const minuteOfDay = local.hour() * 60 + local.minute();
+  return RUSH_HOURS.some(([from, to]) => minuteOfDay >= from && minuteOfDay <= to);
+}
+
+export function totalMinutes(lines: BufferLine[]): number {
+  return lines.reduce((sum, { minutes }) => sum + minutes, 0);
+}
+
+export function itemiseBuffer(route: Route, rushHour: boolean): BufferLine[] {
+  const lines: BufferLine[] = [
+    { reason: 'base', minutes: BASE_MINUTES },
+    { reason: 'rush-hour', minutes: rushHour ? Math.ceil(route.travelMinutes / 10) : 0 },
+    { reason: 'transfers', minutes: route.transfers * MINUTES_PER_TRANSFER },
+    { reason: 'distance', minutes: route.distanceKm > LONG_TRIP_KM ? LONG_TRIP_MINUTES : 0 },
+  ];
+  lines.push({ reason: 'cap', minutes: Math.min(0, MOST_MINUTES - totalMinutes(lines)) });
+  return lines.filter(({ minutes }) => minutes !== 0);
+}
+
+export function describeBufferLine({ reason }: BufferLine, { transfers }: Route): string {
+  return {
+    base: 'Base margin',
+    'rush-hour': 'Rush hour, 10% of travel',
+    transfers: transfers === 1 ? '1 transfer' : `${transfers} transfers`,
+    distance: `Over ${LONG_TRIP_KM} km`,
+    cap: `Capped at ${MOST_MINUTES} min`,
+  }[reason];
+}

@@ -1,0 +1,71 @@
+import { daysLater, formatDay, instantAt, monthAround, nextDateFor } from './calendar';
+import { formatMinutes, formatWallTime } from './clock';
+import { parseDuration } from './parseDuration';
+import { parseTime } from './parseTime';
+
+test.each([
+  ['09:00', ['9', '09', '900', '0900', '9:00', '9.00', '9,00', '9 00', '9am', ' 9 A.M. ', '9a']],
+  ['09:00', ['9h', '9h00', '９：００', '9:00\u202fAM', '09:00:00', "9 o'clock", '0900hrs']],
+  ['21:30', ['21:30', '2130', '9:30pm', '930 PM', '9.30 p.m.', '21h30', '21:30 pm', '21 : 30']],
+  ['12:00', ['12', '12pm', 'noon', '12 Noon', '1200']],
+  ['00:30', ['12:30am', '0:30', '030', '0030']],
+  ['01:30', ['130']],
+  ['00:00', ['0', 'midnight', '12am']],
+])('%s can be typed as %p', (time, spellings) => {
+  expect(spellings.map(parseTime)).toEqual(spellings.map(() => time));
+});
+
+test.each([
+  ['', /like 9:00/],
+  ['soon', /like 9:00/],
+  ['9:5', /like 9:00/],
+  ['12345', /like 9:00/],
+  ['24:00', /0 to 23/],
+  ['95', /0 to 23/],
+  ['9:60', /00 to 59/],
+  ['13am', /13 is not am/],
+])('the time %p is refused with its cause', (typed, cause) => {
+  expect(() => parseTime(typed)).toThrow(cause);
+});
+
+test.each([
+  [45, ['45', ' 45 ', '45m', '45 MIN', '45 mins.', '45 minutes', '４５', '0:45']],
+  [90, ['90', '1h30', '1 h 30 min', '1:30', '1.5h', '1,5 hours']],
+  [120, ['2h', '2 hrs']],
+  [NaN, ['', 'long', '-5', '1.5', '1:5', '1e2']],
+])('%p minutes can be typed as %p', (minutes, spellings) => {
+  expect(spellings.map(parseDuration)).toEqual(spellings.map(() => minutes));
+});
+
+test('a skipped time moves forward and a repeated one takes the first', () => {
+  expect(instantAt('2027-03-14', '02:30')).toBe(Date.parse('2027-03-14T03:30-04:00'));
+  expect(instantAt('2027-11-07', '01:30')).toBe(Date.parse('2027-11-07T01:30-04:00'));
+});
+
+test('a week on is the same wall time across a clock change', () => {
+  expect(daysLater(Date.parse('2027-03-12T12:00-05:00'), 7)).toBe(
+    Date.parse('2027-03-19T12:00-04:00'),
+  );
+});
+
+test('the next occurrence stays today until the time has come', () => {
+  expect(nextDateFor('09:00', Date.parse('2027-01-06T08:55-05:00'))).toBe('2027-01-06');
+  expect(nextDateFor('09:00', Date.parse('2027-01-06T09:00-05:00'))).toBe('2027-01-07');
+});
+
+test('a month is laid out from Monday', () => {
+  const { title, weeks } = monthAround('2027-01-31', 1);
+  expect([title, weeks.length, weeks[0][0]]).toEqual(['February 2027', 4, '2027-02-01']);
+  expect(monthAround('2027-01-06', 0).weeks[0].indexOf('2027-01-01')).toBe(4);
+});
+
+test('days, times and lengths are written for reading', () => {
+  expect(
+    ['2027-12-31', '2028-01-01', '2028-01-02'].map((day) => formatDay(day, '2027-12-31')),
+  ).toEqual(['Today, Fri 31 Dec', 'Tomorrow, Sat 1 Jan 2028', 'Sun 2 Jan 2028']);
+  expect([formatWallTime(0, 5, true), formatWallTime(12, 0, true)]).toEqual([
+    '12:05 AM',
+    '12:00 PM',
+  ]);
+  expect([59, 60, 65].map(formatMinutes)).toEqual(['59 min', '1 h', '1 h 5 min']);
+});

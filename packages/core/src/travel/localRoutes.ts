@@ -1,0 +1,41 @@
+import { Refusal } from '../errors';
+import { kmBetween } from './geo';
+import type { RouteService, TravelMode } from './route';
+
+interface Speeds {
+  /** For reaching the stop, waiting or parking. */
+  fixedMinutes: number;
+  nearKmh: number;
+  farKmh: number;
+  mostKm: number;
+}
+
+const NEAR_KM = 20;
+// Slow on purpose: they apply to the straight line, which no street follows.
+const SPEEDS: Record<TravelMode, Speeds> = {
+  walk: { fixedMinutes: 0, nearKmh: 3.2, farKmh: 3.2, mostKm: 25 },
+  drive: { fixedMinutes: 8, nearKmh: 30, farKmh: 70, mostKm: 1000 },
+  transit: { fixedMinutes: 16, nearKmh: 14, farKmh: 60, mostKm: 500 },
+};
+
+function transitTransfers(distanceKm: number): number {
+  if (distanceKm < 4) return 0;
+  return distanceKm < 10 ? 1 : 2;
+}
+
+export const localRoutes: RouteService = {
+  async route(origin, destination, mode) {
+    const { fixedMinutes, nearKmh, farKmh, mostKm } = SPEEDS[mode];
+    const distanceKm = kmBetween(origin, destination);
+    if (!(distanceKm <= mostKm)) {
+      throw new Refusal('no-route', `No ${mode} route found: it is over ${mostKm} km.`);
+    }
+    const nearKm = Math.min(distanceKm, NEAR_KM);
+    const hours = nearKm / nearKmh + (distanceKm - nearKm) / farKmh;
+    return {
+      travelMinutes: fixedMinutes + Math.ceil(hours * 60),
+      transfers: mode === 'transit' ? transitTransfers(distanceKm) : 0,
+      distanceKm,
+    };
+  },
+};
