@@ -1,1 +1,2 @@
 export { MemoryScheduler } from './memoryScheduler';
+export { MemoryStorage, fixedRoutes, type RouteRow } from './standIns';
