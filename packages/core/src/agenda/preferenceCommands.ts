@@ -1,0 +1,54 @@
+import { accept } from '../errors';
+import { labelSchema, settingsSchema, type Settings } from '../store/inputs';
+import { put, without, type Favorite } from '../store/records';
+import { defaultLabel } from '../travel/favorites';
+import { placeSchema, type Place } from '../travel/place';
+import { mustFind, type Command } from './command';
+
+const SOUND_CHECK_DELAY = 5000;
+
+export function addFavorite(input: Place): Command<Favorite> {
+  return ({ records, now, newId }) => {
+    const place = accept(placeSchema, input);
+    const favorite = records.favorites.find((other) => other.place.id === place.id) ?? {
+      id: newId(),
+      place,
+      label: accept(labelSchema, defaultLabel(place)),
+      createdAt: now,
+    };
+    return { favorites: put(records.favorites, favorite), result: favorite };
+  };
+}
+
+export function renameFavorite(favoriteId: string, label: string): Command {
+  return ({ records }) => {
+    const favorite = mustFind(records.favorites, favoriteId, 'favorite');
+    const renamed = { ...favorite, label: accept(labelSchema, label) };
+    return { favorites: put(records.favorites, renamed), result: undefined };
+  };
+}
+
+/** Its result is the command that undoes it. */
+export function deleteFavorite(favoriteId: string): Command<Command> {
+  return ({ records }) => {
+    const favorite = mustFind(records.favorites, favoriteId, 'favorite');
+    return {
+      favorites: without(records.favorites, favoriteId),
+      result: (later) => ({
+        favorites: put(later.records.favorites, favorite).sort((a, b) => a.createdAt - b.createdAt),
+        result: undefined,
+      }),
+    };
+  };
+}
+
+export function updateSettings(changes: Partial<Settings>): Command {
+  return ({ records }) => ({
+    settings: accept(settingsSchema, { ...records.settings, ...changes }),
+    result: undefined,
+  });
+}
+
+export function ringSoundCheck(): Command {
+  return ({ now }) => ({ soundCheckAt: now + SOUND_CHECK_DELAY, result: undefined });
+}

@@ -1,0 +1,113 @@
+import { isLive, phaseOf, remindersOf, type Phase } from '../alarms/lifecycle';
+import { BACKUP_DAYS, datesAhead, instanceId, runsOn } from '../routines/days';
+import { instanceOf, instancesByDay } from '../routines/instances';
+import { lacksPermission, type PhoneState } from '../schedule/matchPhone';
+import { notificationIdOf } from '../schedule/wanted';
+import type { Trip } from '../store/inputs';
+import type { AlarmRecord, Records, RoutineRecord, Travel } from '../store/records';
+import { dateOf } from '../time/calendar';
+import { MINUTE } from '../time/clock';
+
+export type AlarmState = Phase | 'draft';
+
+/** `hindered` means a phone setting is in the way, and `over` that nothing is left to ring. */
+export type RingStatus = 'set' | 'backup' | 'not-set' | 'hindered' | 'over';
+
+export interface Alarm extends AlarmRecord, Trip, Travel {
+  placeId: string;
+  routineId?: string;
+  bufferMinutes: number;
+  state: AlarmState;
+  ring: RingStatus;
+}
+
+export interface Routine extends RoutineRecord, Trip, Travel {
+  placeId: string;
+}
+
+/** Read from what the phone holds, not from what it was asked to hold. */
+function ringStatus(alarm: AlarmRecord, phone: PhoneState, now: number): RingStatus {
+  const ahead = isLive(alarm, now) ? remindersOf(alarm).filter(({ fireAt }) => fireAt > now) : [];
+  if (ahead.length === 0) return 'over';
+  if (phone.hindrances.length > 0) return 'hindered';
+  const held = ahead.map(({ index, fireAt }) => {
+    const reminder = phone.held.get(notificationIdOf(alarm.id, index));
+    return reminder?.fireAt === fireAt ? reminder : undefined;
+  });
+  if (held[0]?.backup) return 'backup';
+  return held.every(Boolean) ? 'set' : 'not-set';
+}
+
+export function describeAlarm(alarm: AlarmRecord, phone: PhoneState, now: number): Alarm {
+  const isDraft = isLive(alarm, now) && lacksPermission(phone.hindrances);
+  return {
+    ...alarm,
+    ...alarm.trip,
+    ...alarm.travel,
+    placeId: alarm.trip.place.id,
+    routineId: alarm.instance?.routineId,
+    bufferMinutes: (alarm.arrivalAt - alarm.departAt) / MINUTE - alarm.travel.travelMinutes,
+    state: isDraft ? 'draft' : phaseOf(alarm, now),
+    ring: ringStatus(alarm, phone, now),
+  };
+}
+
+export function describeRoutine(routine: RoutineRecord): Routine {
+  return { ...routine, ...routine.trip, ...routine.travel, placeId: routine.trip.place.id };
+}
+
+/** Every alarm that the user has not cancelled, by wake time. */
+export function listAlarms({ alarms }: Records, phone: PhoneState, now: number): Alarm[] {
+  return alarms
+    .filter((alarm) => phaseOf(alarm, now) !== 'cancelled')
+    .map((alarm) => describeAlarm(alarm, phone, now))
+    .sort((a, b) => a.wakeAt - b.wakeAt);
+}
+
+export interface RoutineOutlook {
+  /** Its next trip, also when that lies beyond the seven days of instances. */
+  next?: Alarm;
+  /** The last date up to which every one of its wake-ups is on the phone. */
+  setThrough?: string;
+  /** The days off that still lie ahead. */
+  skipped: string[];
+  pausedUntil?: string;
+}
+
+/** The routine's trips that have yet to leave, for eight weeks from today or its pause's end. */
+function* tripsAhead(
+  routine: RoutineRecord,
+  alarms: AlarmRecord[],
+  now: number,
+): Generator<AlarmRecord> {
+  const existing = instancesByDay(
+    alarms.filter(({ instance }) => instance?.routineId === routine.id),
+  );
+  const today = dateOf(now);
+  const first = routine.pausedUntil && routine.pausedUntil > today ? routine.pausedUntil : today;
+  for (const date of datesAhead(first, 0, BACKUP_DAYS)) {
+    if (!runsOn(routine, date)) continue;
+    const trip = existing.get(instanceId(routine.id, date)) ?? instanceOf(routine, date);
+    if (isLive(trip, now) && trip.departAt > now) yield trip;
+  }
+}
+
+export function routineOutlook(
+  routine: RoutineRecord,
+  { alarms }: Records,
+  phone: PhoneState,
+  now: number,
+): RoutineOutlook {
+  const today = dateOf(now);
+  const outlook: RoutineOutlook = {
+    skipped: routine.skipped.filter((date) => date >= today),
+    pausedUntil: (routine.pausedUntil ?? '') > today ? routine.pausedUntil : undefined,
+  };
+  for (const trip of tripsAhead(routine, alarms, now)) {
+    outlook.next ??= describeAlarm(trip, phone, now);
+    const ring = ringStatus(trip, phone, now);
+    if (ring !== 'set' && ring !== 'backup') break;
+    outlook.setThrough = trip.instance?.date;
+  }
+  return outlook;
+}
