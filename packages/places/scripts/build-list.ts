@@ -6,6 +6,7 @@ import { buildAirports } from './build/airports';
 import { Areas } from './build/areas';
 import { lineage } from './build/entry';
 import { readSettlements } from './build/geonames';
+import { tellNamesakesApart } from './build/namesakes';
 import { indexByPoint } from './build/nearby';
 import { readAirfields } from './build/ourairports';
 import { packEntries } from './build/pack-entries';
@@ -22,6 +23,9 @@ const towns = new Towns(settlements, settlementsNear, areas);
 const airports = buildAirports(airfields, towns, areas);
 const stations = buildStations(readStops(), towns);
 const zips = readZips(areas);
+
+tellNamesakesApart(towns.all);
+tellNamesakesApart(stations);
 
 const listed = [...towns.all, ...airports, ...stations, ...zips.map((zip) => zip.state)];
 const entries = [...new Set(listed.flatMap(lineage))];

@@ -10,6 +10,8 @@ export interface Entry extends Point {
   rank: number;
   /** What it lies in. Only a country has none. */
   parent?: Entry;
+  /** Set on an area such as "near Chatham", which is shown but never found. */
+  isHint?: boolean;
 }
 
 export function keyOf(name: string): string {

@@ -24,9 +24,9 @@ function searchable(name: string): string {
 }
 
 /** The edits that turn the searchable name back into the real one. */
-function spellingOf(name: string, edits: Map<string, number>): string {
+function spellingOf(stored: string, name: string, edits: Map<string, number>): string {
   const steps = [{ keep: 0, drop: 0, insert: '' }];
-  for (const [change, text] of diff(searchable(name), name)) {
+  for (const [change, text] of diff(stored, name)) {
     const step = steps[steps.length - 1]!;
     if (change === diff.DELETE) step.drop += text.length;
     else if (change === diff.INSERT) step.insert += text;
@@ -42,13 +42,16 @@ function spellingOf(name: string, edits: Map<string, number>): string {
     .join('');
 }
 
-function lineOf({ name, otherNames, codes }: Entry, edits: Map<string, number>): string {
+function lineOf({ name, otherNames, codes, isHint }: Entry, edits: Map<string, number>): string {
   const latin = otherNames.filter((other) => !NOT_ASCII.test(foldWords(other).join('')));
+  // Search looks for capitals.
+  const stored = isHint ? searchable(name).toLowerCase() : searchable(name);
   const names = new Set([
-    ...[name, ...latin].map(searchable),
+    stored,
+    ...latin.map(searchable),
     ...codes.map((code) => CODE_MARK + code.toLowerCase()),
   ]);
-  const spelling = spellingOf(name, edits);
+  const spelling = spellingOf(stored, name, edits);
   return `${[...names].join('|')}${spelling && `\t${spelling}`}\n`;
 }
 

@@ -21,7 +21,7 @@ const MAIN_LINE_RANK = 6;
 function coreOf(name: string, town: Town | undefined): string[] {
   const townWords = town ? [town.name, ...town.otherNames].flatMap(foldWords) : [];
   return foldWords(name)
-    .filter((word) => !townWords.includes(word) && !isFiller(word))
+    .filter((word) => !townWords.includes(word) && !isFiller(word) && !/^[a-z]$/.test(word))
     .map((word) => word.replace('hauptbahnhof', 'hbf').replace(/strasse$/, 'str'));
 }
 

@@ -12,15 +12,17 @@ export interface Town extends Entry {
 
 const SMALLEST_POPULATION = 5000;
 const SAME_TOWN_KM = 5;
-const NEIGHBOURHOOD_KM = 1.5;
+const NEIGHBOURHOOD_KM = 1.2;
+const OUTSKIRTS_RADII = 1.8;
 const CITY_KM = 45;
-/** GeoNames files New York City's boroughs as towns in their own right. */
-const BOROUGHS = new Map([
-  ['US-NY-005', 'The Bronx'],
-  ['US-NY-047', 'Brooklyn'],
-  ['US-NY-061', 'Manhattan'],
-  ['US-NY-081', 'Queens'],
-  ['US-NY-085', 'Staten Island'],
+/** GeoNames files the parts of London and New York City as towns in their own right. */
+const CITY_BY_COUNTY = new Map([
+  ['GB-ENG-GLA', ['London']],
+  ['US-NY-005', ['The Bronx', 'New York City']],
+  ['US-NY-047', ['Brooklyn', 'New York City']],
+  ['US-NY-061', ['Manhattan', 'New York City']],
+  ['US-NY-081', ['Queens', 'New York City']],
+  ['US-NY-085', ['Staten Island', 'New York City']],
 ]);
 
 function townOf(source: Settlement, areas: Areas): Town {
@@ -45,11 +47,12 @@ function townOf(source: Settlement, areas: Areas): Town {
 function withoutDuplicates(towns: Town[]): Town[] {
   const byName = new Map<string, Town[]>();
   return towns.filter((town) => {
-    const namesakes = byName.get(keyOf(town.name)) ?? [];
+    const key = keyOf(town.name).replace(/\bsaint\b/, 'st');
+    const namesakes = byName.get(key) ?? [];
     const isCopy = (other: Town): boolean =>
       other.parent === town.parent && kmBetween(other, town) < SAME_TOWN_KM;
     if (namesakes.some(isCopy)) return false;
-    byName.set(keyOf(town.name), [...namesakes, town]);
+    byName.set(key, [...namesakes, town]);
     return true;
   });
 }
@@ -87,22 +90,32 @@ export class Towns {
     const opening = `${keyOf(text)} `;
     const usedBy = (town: Town): string[] =>
       [...town.spellings.keys()].filter((key) => key.length > 3 && opening.startsWith(`${key} `));
-    const [town] = this.near(point, km)
+    const around = this.near(point, km);
+    const [town] = around
       .filter((candidate) => usedBy(candidate).length > 0)
       .sort((a, b) => radiiFrom(a, point) - radiiFrom(b, point));
-    town?.otherNames.push(...usedBy(town).map((key) => town.spellings.get(key)!));
+    // Manhattan is among the names of New York City, but it is a place of its own.
+    const isFree = (name: string): boolean =>
+      !around.some((other) => keyOf(other.name) === keyOf(name));
+    town?.otherNames.push(
+      ...usedBy(town)
+        .map((key) => town.spellings.get(key)!)
+        .filter(isFree),
+    );
     return town;
   }
 
-  /** The neighbourhood, town or failing those the state that a point lies in. */
-  hostOf(point: Point, knownTown?: Town): Entry {
+  /** The neighbourhood, town or failing those the state that a station lies in. */
+  hostOf(point: Point & { name: string }, knownTown?: Town): Entry {
     const [closest] = this.settlementsNear(point, Infinity, 1);
     const region = this.areas.around(closest!);
-    const town = knownTown ?? this.likeliestCity(point, region, 0);
+    const town = knownTown ?? this.countyCity(closest!) ?? this.likeliestCity(point, region, 0);
     const part = this.near(point, NEIGHBOURHOOD_KM).find((candidate) =>
       lineage(candidate.parent).includes(town!),
     );
-    return part ?? town ?? region;
+    // Naming the neighbourhood adds nothing to a station that is called after it.
+    const isNews = part && !keyOf(point.name).includes(keyOf(part.name));
+    return (isNews ? part : part?.parent) ?? town ?? region;
   }
 
   private likeliestCity(
@@ -112,17 +125,25 @@ export class Towns {
   ): Town | undefined {
     return this.near(point, CITY_KM)
       .filter((town) => town.parent === region && town.source.feature !== 'PPLX')
-      .filter((town) => town.source.population > largerThan && radiiFrom(town, point) < 2.5)
+      .filter(
+        (town) => town.source.population > largerThan && radiiFrom(town, point) < OUTSKIRTS_RADII,
+      )
       .sort((a, b) => radiiFrom(a, point) - radiiFrom(b, point))[0];
   }
 
-  private cityOf(town: Town): Town | undefined {
-    const { country, admin1, admin2, feature, population } = town.source;
-    const borough = BOROUGHS.get(`${country}-${admin1}-${admin2}`);
-    if (borough && town.name !== 'New York City') {
-      const parentName = town.name === borough ? 'New York City' : borough;
-      return this.near(town, CITY_KM).find(({ name }) => name === parentName);
-    }
-    return feature === 'PPLX' ? this.likeliestCity(town, town.parent, population) : undefined;
+  /** The borough or city that covers a settlement's county, or the one that covers `part`. */
+  private countyCity(settlement: Settlement, part = ''): Town | undefined {
+    const { country, admin1, admin2 } = settlement;
+    const chain = CITY_BY_COUNTY.get(`${country}-${admin1}-${admin2}`) ?? [];
+    const name = chain[chain.indexOf(part) + 1];
+    return name ? this.near(settlement, CITY_KM).find((town) => town.name === name) : undefined;
+  }
+
+  private cityOf({ source, parent }: Town): Town | undefined {
+    const isPart = source.feature === 'PPLX';
+    return (
+      this.countyCity(source, source.name) ??
+      (isPart ? this.likeliestCity(source, parent, source.population) : undefined)
+    );
   }
 }
