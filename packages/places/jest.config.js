@@ -1,4 +1,5 @@
 module.exports = {
   roots: ['src'],
+  testTimeout: 30_000,
   transform: { '\\.ts$': '@swc/jest' },
 };

@@ -1,15 +1,14 @@
 import type { Place, Point } from '@route-alarm/core';
-import { locateAddress, looksLikeAddress } from './address/locate';
+import { locateAddress } from './address/locate';
 import { splitAddress } from './address/parts';
 import { placeOfRow, placeOfZip } from './list/entries';
 import type { Gazetteer } from './list/gazetteer';
 import { zipsStartingWith } from './list/zips';
-import { findAsTyped, findCorrected } from './match/readings';
+import type { Match } from './match/rank';
+import { FEW_MATCHES, findAsTyped, findCorrected } from './match/readings';
 import { hasDigit } from './text/words';
 
 export const MOST_RESULTS = 20;
-/** With fewer matches than this, the word may be a slip that happens to spell some far village. */
-const FEW_MATCHES = 3;
 const EMOJI = /[\u2190-\u2bff]|[\ud83c-\ud83e][\udc00-\udfff]/g;
 const ZIP_ALONE = /^(\d{3,5})(?:-\d{0,4})?$/;
 
@@ -18,25 +17,28 @@ export function lookUp(list: Gazetteer, text: string, near: Point | undefined): 
   const parts = splitAddress(text.replace(EMOJI, ' '));
   const { words } = parts;
   if (words.length === 0) return [];
-  const placesOf = (rows: number[]): Place[] =>
-    [...new Set(rows)].slice(0, MOST_RESULTS).map((row) => placeOfRow(list, row));
-  const rows = findAsTyped(list, words, near);
+  const placesOf = (matches: Match[]): Place[] =>
+    [...new Set(matches.map(({ row }) => row))]
+      .slice(0, MOST_RESULTS)
+      .map((row) => placeOfRow(list, row));
+  const matches = findAsTyped(list, words, near);
+  const corrected = (): Place[] => placesOf([...matches, ...findCorrected(list, words, near)]);
+  const located = (): Place[] => locateAddress(list, text, parts, near);
 
   const digits = ZIP_ALONE.exec(text)?.[1];
   if (digits) {
     const zips = zipsStartingWith(list, digits).slice(0, MOST_RESULTS);
-    return [...placesOf(rows), ...zips.map((zip) => placeOfZip(list, zip))];
+    return [...placesOf(matches), ...zips.map((zip) => placeOfZip(list, zip))];
   }
-  if (looksLikeAddress(parts)) {
-    // "125 St, New York" is a station, but "23 Broadway, New York" could be either.
-    const mayBeAddress = rows.length === 0 || (rows.length < FEW_MATCHES && words.some(hasDigit));
-    const places = [
-      ...placesOf(rows),
-      ...(mayBeAddress ? locateAddress(list, text, parts, near) : []),
-    ];
-    return places.length > 0 ? places : placesOf(findCorrected(list, words, near));
+  if (words.length > 1 && words.some(hasDigit)) {
+    // "125 St, New York" is a station, but "14 Union Square, New York" could be either.
+    const places = [...placesOf(matches), ...(matches.length < FEW_MATCHES ? located() : [])];
+    // A number and a comma make an address, which no correction turns into a name.
+    return places.length > 0 || text.includes(',') ? places : corrected();
   }
-  const doubtful = rows.length < (words.length === 1 ? FEW_MATCHES : 1);
-  const places = placesOf(doubtful ? [...rows, ...findCorrected(list, words, near)] : rows);
-  return places.length > 0 ? places : locateAddress(list, text, parts, near);
+  // One word with few matches may be a slip that happens to spell some far village.
+  if (matches.length >= (words.length === 1 ? FEW_MATCHES : 1)) return placesOf(matches);
+  const [likelier, other] = parts.hasStreet ? [located, corrected] : [corrected, located];
+  const places = likelier();
+  return places.length > 0 ? places : other();
 }

@@ -22,16 +22,21 @@ interface Surroundings {
 /** A Google Maps link often passes the limit on typed text, and its pin comes last. */
 const LONGEST_LINK = 2000;
 
+function identityOf(place: Place): string {
+  return place.providerPlaceId || place.id;
+}
+
 function favoritesFirst(favorites: Place[], words: string[], found: Place[]): Place[] {
-  const foundIds = new Set(found.map((place) => place.id));
+  const foundIdentities = new Set(found.map(identityOf));
   const places = [
     ...matchingFavorites(favorites, words),
     // Found by what only the list knows, such as a station's code.
-    ...favorites.filter((place) => foundIds.has(place.id)),
+    ...favorites.filter((place) => foundIdentities.has(identityOf(place))),
     ...found,
   ];
+  const identities = places.map(identityOf);
   return places
-    .filter((place, index) => places.findIndex(({ id }) => id === place.id) === index)
+    .filter((place, index) => identities.indexOf(identityOf(place)) === index)
     .slice(0, MOST_RESULTS);
 }
 

@@ -4,13 +4,11 @@ import type { Gazetteer } from '../list/gazetteer';
 import { zipsStartingWith, type ZipCode } from '../list/zips';
 import { identify, placeAsTyped } from '../place';
 import { CODE_MARK } from '../text/terms';
-import { foldWords, hasDigit } from '../text/words';
+import { foldWords } from '../text/words';
 import { AnchorFinder } from './anchors';
-import type { AddressParts } from './parts';
+import { isNumberedStreet, type AddressParts } from './parts';
 
-const MOST_NAMESAKES = 3;
 const ZIP_TO_TOWN_KM = 30;
-const ENGLISH_STREET_ADDRESS = /^\d\w* (?!rue |via |calle ).* \d{5}(?: \d{4})?$/;
 
 function holds(words: string[], phrase: string[]): boolean {
   return ` ${words.join(' ')} `.includes(` ${phrase.join(' ').replace(CODE_MARK, '')} `);
@@ -30,9 +28,7 @@ function zipIn(list: Gazetteer, parts: AddressParts, anchors: number[]): ZipCode
       namesState ||
       holds(localWords, foldWords(zip.town)) ||
       anchors.some((row) => kmBetween(list.point(row), zip) < ZIP_TO_TOWN_KM) ||
-      (localWords.length === 0 &&
-        anchors.length === 0 &&
-        ENGLISH_STREET_ADDRESS.test(words.join(' ')))
+      (localWords.length === 0 && isNumberedStreet(words.slice(0, index)))
     );
   };
   return words
@@ -54,10 +50,6 @@ function placedBy(text: string, anchor: Place, lead: string, approximate: 'near'
   };
 }
 
-export function looksLikeAddress({ words, hasStreet }: AddressParts): boolean {
-  return words.length > 1 && (hasStreet || words.some(hasDigit));
-}
-
 /** The typed text, placed by the ZIP code, station or town in it: once for each likely namesake. */
 export function locateAddress(
   list: Gazetteer,
@@ -73,11 +65,9 @@ export function locateAddress(
 
   const zip = zipIn(list, parts, anchors);
   if (zip) return [placedBy(text, placeOfZip(list, zip), 'Near ZIP', 'near')];
-  return anchors
-    .slice(0, MOST_NAMESAKES)
-    .map((row) =>
-      list.kind(row) === 'town'
-        ? placedBy(text, placeOfRow(list, row), 'Somewhere in', 'town')
-        : placedBy(text, placeOfRow(list, row), 'Near', 'near'),
-    );
+  return anchors.map((row) =>
+    list.kind(row) === 'town'
+      ? placedBy(text, placeOfRow(list, row), 'Somewhere in', 'town')
+      : placedBy(text, placeOfRow(list, row), 'Near', 'near'),
+  );
 }

@@ -3,12 +3,14 @@ import { foldWords, hasDigit, wordSet } from '../text/words';
 
 const STREET_ENDINGS = wordSet(`st street rd road av ave avenue blvd boulevard ln lane dr drive way
   ct court pl place sq square ter terrace close crescent cres hwy highway pkwy parkway cir circle
-  trail trl row mews walk plaza pike tpke turnpike broadway alley parade str strasse platz allee`);
+  trail trl row mews walk plaza pike tpke turnpike broadway alley parade loop`);
+const GERMAN_STREET_ENDINGS = wordSet('str strasse platz allee');
 const STREET_OPENINGS = wordSet(`rue avenue av boulevard bd place quai chemin allee via viale piazza
   corso calle carrer avenida plaza paseo rua ul ulica`);
 const JOINED_STREET =
   /.{3}(?:strasse|str|weg|platz|allee|gasse|damm|straat|laan|gracht|gatan|vej)$/;
 const UNIT_WORDS = wordSet('apt apartment suite ste unit flat floor fl room building bldg box');
+const DUTCH_POSTCODE = /\b(\d{4}) ?[A-Z]{2}(?= \w)/;
 const QUADRANTS = wordSet('n s e w ne nw se sw');
 /** "New Boston" is not Boston. */
 const NAME_OPENINGS = wordSet(`new old little great north south east west upper lower port fort
@@ -30,11 +32,18 @@ export interface AddressParts {
   readings: Locality[][];
 }
 
+/** Whether the words are a street address in the American order, such as "100 5th Ave". */
+export function isNumberedStreet(words: string[]): boolean {
+  const last = words[words.length - 1] ?? '';
+  return hasDigit(words[0] ?? '') && (STREET_ENDINGS.has(last) || QUADRANTS.has(last));
+}
+
 /** Where the street's name ends in a run of words, or 0 if the run shows no street. */
 function streetEnd(run: string[], afterNumber: boolean): number {
   const last = run.findIndex(
     (word, index) =>
       JOINED_STREET.test(word) ||
+      (GERMAN_STREET_ENDINGS.has(word) && index > 0) ||
       // A leading "St" is a saint, unless it ends a numbered street: "5th St".
       (STREET_ENDINGS.has(word) && (index > 0 || afterNumber || word === 'broadway')),
   );
@@ -50,24 +59,32 @@ interface Run {
   words: string[];
   /** The numbers and postcodes just before it, since the last comma. */
   numbers: string[];
+  /** A number short enough for a house follows it. */
+  endsInNumber?: boolean;
 }
 
 /** The stretches of words between commas and numbers, less "Flat 2" and the like. */
 function runsOf(text: string): Run[] {
-  return text.split(/[,;\n()]| [-–] /).flatMap((segment) => {
-    const runs: Run[] = [{ words: [], numbers: [] }];
-    const words = foldWords(segment);
-    words.forEach((word, index) => {
-      const run = runs[runs.length - 1]!;
-      // FL before a ZIP code is Florida.
-      if (UNIT_WORDS.has(word) && /^(?:[a-z]?\d{1,4}[a-z]?|[a-z])$/.test(words[index + 1] ?? ''))
-        return;
-      if (!hasDigit(word)) run.words.push(word);
-      else if (run.words.length === 0) run.numbers.push(word);
-      else runs.push({ words: [], numbers: [word] });
+  return text
+    .replace(DUTCH_POSTCODE, '$1')
+    .split(/[,;\n()]| [-–] /)
+    .flatMap((segment) => {
+      const runs: Run[] = [{ words: [], numbers: [] }];
+      const words = foldWords(segment);
+      words.forEach((word, index) => {
+        const run = runs[runs.length - 1]!;
+        // FL before a ZIP code is Florida.
+        if (UNIT_WORDS.has(word) && /^(?:[a-z]?\d{1,4}[a-z]?|[a-z])$/.test(words[index + 1] ?? ''))
+          return;
+        if (!hasDigit(word)) run.words.push(word);
+        else if (run.words.length === 0) run.numbers.push(word);
+        else {
+          run.endsInNumber = /^\d{1,3}[a-z]?$/.test(word);
+          runs.push({ words: [], numbers: [word] });
+        }
+      });
+      return runs.filter((run) => run.words.length > 0);
     });
-    return runs.filter((run) => run.words.length > 0);
-  });
 }
 
 /** Where a town might start in words that nothing divides, as in "rue de Rivoli Paris". */
@@ -98,7 +115,10 @@ export function splitAddress(text: string): AddressParts {
     const afterPostcode = /^\d{4,6}$/.test(number) && (index > 0 || runs.length <= 2);
     const followsHouseNumber = index === 0 && number !== '' && !afterPostcode;
 
-    if (end > 0 || opensStreet || followsHouseNumber) {
+    // As in "Unter den Linden 6, Berlin".
+    const precedesHouseNumber = index === 0 && run.endsInNumber && runs.length > 1;
+
+    if (end > 0 || opensStreet || followsHouseNumber || precedesHouseNumber) {
       if (!hasStreet) before = after;
       after = [];
       hasStreet = true;

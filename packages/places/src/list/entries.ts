@@ -9,7 +9,7 @@ const MOST_TOWNS_SHOWN = 2;
 function areaOf(list: Gazetteer, row: number): string {
   const ancestors = list.ancestors(row);
   const towns = ancestors.filter((ancestor) => list.kind(ancestor) === 'town');
-  const shown = [...towns.slice(0, MOST_TOWNS_SHOWN), ...ancestors.slice(towns.length)];
+  const shown = ancestors.filter((ancestor) => towns.indexOf(ancestor) < MOST_TOWNS_SHOWN);
   return [...new Set(shown.map((ancestor) => list.name(ancestor)))].join(', ');
 }
 

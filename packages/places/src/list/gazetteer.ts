@@ -14,6 +14,7 @@ import {
 } from './format';
 
 const BLOCK_BITS = 5;
+const REMEMBERED_SCANS = 100;
 
 /** Reads entries, by row number, straight from the packed strings. Unpacking all would be slow. */
 export class Gazetteer {
@@ -22,6 +23,8 @@ export class Gazetteer {
   private readonly starts: Int32Array;
   /** The row at the start of each block of text, to get from a match to its row. */
   private readonly blockRows: Int32Array;
+  /** Each keystroke looks for the earlier words again. */
+  private readonly scans = new Map<string, number[]>();
 
   constructor(packed: PackedList) {
     const { names } = packed;
@@ -36,6 +39,19 @@ export class Gazetteer {
     this.size = size;
     this.starts = starts;
     this.blockRows = blockRows;
+  }
+
+  /** Where a text occurs in the names. Only words start with a capital, so this needs no index. */
+  offsetsOf(needle: string): readonly number[] {
+    const known = this.scans.get(needle);
+    if (known) return known;
+    const { names } = this.packed;
+    const offsets: number[] = [];
+    for (let at = names.indexOf(needle); at >= 0; at = names.indexOf(needle, at + 1))
+      offsets.push(at);
+    if (this.scans.size >= REMEMBERED_SCANS) this.scans.clear();
+    this.scans.set(needle, offsets);
+    return offsets;
   }
 
   rowAt(offset: number): number {

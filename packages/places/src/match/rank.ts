@@ -13,6 +13,10 @@ export const MOST_WORDS = 12;
 const OTHER_NAME_COST = 1;
 const ASKED_KIND_BONUS = 7;
 
+export function bestFirst(a: Match, b: Match): number {
+  return b.points - a.points || a.row - b.row;
+}
+
 /** The entries that the terms describe, best first. States and countries are among them. */
 export function rankEntries(list: Gazetteer, terms: Term[], near: Point | undefined): Match[] {
   if (terms.length > MOST_WORDS) return [];
@@ -40,5 +44,5 @@ export function rankEntries(list: Gazetteer, terms: Term[], near: Point | undefi
     });
     if (best) matches.push(best);
   }
-  return matches.sort((a, b) => b.points - a.points || a.row - b.row);
+  return matches.sort(bestFirst);
 }

@@ -3,26 +3,40 @@ import type { Gazetteer } from '../list/gazetteer';
 import { termsOf, type Term } from '../text/terms';
 import { AIRPORT_WORDS, STATION_WORDS } from '../text/vocabulary';
 import { capitalize } from '../text/words';
-import { MOST_WORDS, rankEntries } from './rank';
+import { MOST_WORDS, bestFirst, rankEntries, type Match } from './rank';
 import { forgivingSlips, isOneSlip } from './slips';
 
-const KIND_WORDS = [...AIRPORT_WORDS, ...STATION_WORDS, 'international'];
-const SHORTEST_PART = 2;
+type Near = Point | undefined;
 
-function placeRows(list: Gazetteer, terms: Term[], near: Point | undefined): number[] {
-  return rankEntries(list, terms, near)
-    .map((match) => match.row)
-    .filter((row) => list.kind(row) !== 'area');
+const KIND_WORDS = [...AIRPORT_WORDS, ...STATION_WORDS, 'international'];
+const DETACHED_ENDING = / (strasse|str|platz|allee)\b/;
+/** With fewer matches than this, other readings of the words are worth trying. */
+export const FEW_MATCHES = 3;
+/** More than a word like "station" earns, so that a guess never passes a name as typed. */
+const GUESS_COST = 12;
+const SHORTEST_PART = 2;
+const MOST_RESPACINGS = 4;
+
+function placesFor(list: Gazetteer, terms: Term[], near: Near): Match[] {
+  return rankEntries(list, terms, near).filter(({ row }) => list.kind(row) !== 'area');
 }
 
-/** The rows that the words name as they stand, the last perhaps unfinished. */
-export function findAsTyped(list: Gazetteer, words: string[], near: Point | undefined): number[] {
-  const rows = placeRows(list, termsOf(words, true), near);
+/** The places that the words name as they stand, the last perhaps unfinished. */
+export function findAsTyped(list: Gazetteer, words: string[], near: Near): Match[] {
+  const matches = placesFor(list, termsOf(words, true), near);
+  // German may write a street's name as one word or two.
+  const joined = words.join(' ').replace(DETACHED_ENDING, '$1').split(' ');
+  if (joined.length < words.length) matches.push(...placesFor(list, termsOf(joined, true), near));
+
   const last = words[words.length - 1] ?? '';
-  if (rows.length > 0 || words.length < 2 || KIND_WORDS.includes(last)) return rows;
-  // "kings cross sta" must not come up empty on the way to "station".
-  const meant = KIND_WORDS.find((word) => word.startsWith(last) || isOneSlip(last, word));
-  return meant ? placeRows(list, termsOf([...words.slice(0, -1), meant], false), near) : [];
+  if (matches.length < FEW_MATCHES && words.length > 1 && !KIND_WORDS.includes(last)) {
+    // "kings cross s" must not lose Kings Cross on the way to "station".
+    const meant = KIND_WORDS.find((word) => word.startsWith(last) || isOneSlip(last, word));
+    const terms = meant ? termsOf([...words.slice(0, -1), meant], false) : [];
+    const guesses = placesFor(list, terms, near);
+    matches.push(...guesses.map((match) => ({ ...match, points: match.points - GUESS_COST })));
+  }
+  return matches.sort(bestFirst);
 }
 
 /** The words with one space taken out or put in, where the list has that spelling. */
@@ -45,11 +59,13 @@ function respacings(list: Gazetteer, words: string[]): string[][] {
   return readings;
 }
 
-/** The rows that the words name once a slip of a letter or a space is put right. */
-export function findCorrected(list: Gazetteer, words: string[], near: Point | undefined): number[] {
+/** The places that the words name once a slip of a letter or a space is put right. */
+export function findCorrected(list: Gazetteer, words: string[], near: Near): Match[] {
   if (words.length > MOST_WORDS) return [];
-  return [
-    ...respacings(list, words).flatMap((reading) => placeRows(list, termsOf(reading, true), near)),
-    ...placeRows(list, forgivingSlips(list, termsOf(words, true)), near),
-  ];
+  const readings = respacings(list, words)
+    .slice(0, MOST_RESPACINGS)
+    .map((reading) => termsOf(reading, true));
+  return [...readings, ...forgivingSlips(list, termsOf(words, true))]
+    .flatMap((terms) => placesFor(list, terms, near))
+    .sort(bestFirst);
 }

@@ -1,5 +1,5 @@
 import { costOf, type Term } from '../text/terms';
-import { isFiller } from '../text/vocabulary';
+import { STATION_WORDS, isFiller } from '../text/vocabulary';
 
 export interface Fit {
   /** Ranking points, around 0 for a name typed in full. */
@@ -15,6 +15,10 @@ const INCOMPLETE_COST = 3.5;
 const LEFT_OUT_COST = 0.7;
 const FILLER_BONUS = 2;
 const SAME_START_BONUS = 1;
+/** "Gare du Nord" is a name, not a request for any station called Nord. */
+const TITLE_BONUS = 11;
+/** "Edinburgh" means the city before its airport. */
+const ONLY_AREA_COST = 2.5;
 
 function cheapest(term: Term, words: string[], taken?: boolean[]): { at: number; cost: number } {
   let at = -1;
@@ -39,12 +43,14 @@ export function fitOf(terms: Term[], name: string[], area: string[]): Fit | unde
   for (const term of terms) {
     const inName = cheapest(term, name, taken);
     const areaCost = inName.cost > AREA_COST ? cheapest(term, area).cost + AREA_COST : Infinity;
-    // One word must be the name's own, or "bay" would fit nothing in Bayern but by its area.
+    // The area may stand in for any word but the first that the name holds.
     const own: boolean = inName.at >= 0 && (!named || inName.cost <= areaCost);
     const cost = own ? inName.cost : areaCost;
     if (own) {
       taken[inName.at] = true;
-      if (inName.at === 0 && term === terms[0]) points += SAME_START_BONUS;
+      if (inName.at === 0 && term === terms[0]) {
+        points += STATION_WORDS.has(term.typed) ? TITLE_BONUS : SAME_START_BONUS;
+      }
     }
     if (term.optional) {
       points += Math.max(0, FILLER_BONUS - cost);
@@ -57,14 +63,15 @@ export function fitOf(terms: Term[], name: string[], area: string[]): Fit | unde
   }
   if (!named) return undefined;
 
-  let leftOut = 0;
-  let implied = 0;
-  name.forEach((word, index) => {
-    if (taken[index]) return;
-    if (isFiller(word) || area.includes(word)) implied++;
-    else leftOut++;
-  });
-  points -= (leftOut ? INCOMPLETE_COST : 0) + LEFT_OUT_COST * Math.min(3, leftOut + implied / 2);
+  const onlyArea = name.every((word, index) => !taken[index] || area.includes(word));
+  const untaken = name.filter((_, index) => !taken[index]);
+  // "London" goes without saying in London Euston, but "Rochelle" doesn't in New Rochelle.
+  const leftOut = untaken.filter(
+    (word) => !isFiller(word) && (onlyArea || !area.includes(word)),
+  ).length;
+  points -= LEFT_OUT_COST * Math.min(3, (leftOut + untaken.length) / 2);
+  if (leftOut > 0) points -= INCOMPLETE_COST;
+  if (onlyArea && untaken.length > 0) points -= ONLY_AREA_COST;
   return { points, complete: leftOut === 0, located };
 }
 

@@ -10,6 +10,8 @@ const SHORTLIST = 120;
 const CROWD = 600;
 const IMPORTANT_RANK = 11;
 const WHOLE_WORD_POINTS = 4;
+/** A state has no standing of its own, yet an address must be able to find it. */
+const WHOLE_AREA_POINTS = 40;
 
 /** Whether a character of the packed names continues a word. */
 export function continuesWord(code: number): boolean {
@@ -24,7 +26,6 @@ interface Hits {
   whole: Uint16Array;
 }
 
-// Only words start with a capital in the packed names, so the engine's own indexOf is the index.
 function scan(list: Gazetteer, terms: Term[]): Hits {
   const { names } = list.packed;
   const rows: number[] = [];
@@ -35,7 +36,7 @@ function scan(list: Gazetteer, terms: Term[]): Hits {
     for (const { word, prefixCost } of term.forms) {
       const needle = capitalize(word);
       const numeric = hasDigit(word.charAt(0));
-      for (let at = names.indexOf(needle); at >= 0; at = names.indexOf(needle, at + 1)) {
+      for (const at of list.offsetsOf(needle)) {
         const partial = continuesWord(names.charCodeAt(at + needle.length));
         if (partial && prefixCost === undefined) continue;
         if (numeric && continuesWord(names.charCodeAt(at - 1))) continue;
@@ -95,7 +96,8 @@ export function shortlist(list: Gazetteer, terms: Term[], near: Point | undefine
   }
   // Points and row share one number, so that the engine's own numeric sort does the work.
   const keys = Float64Array.from(rows, (row) => {
-    const whole = hits.whole[row] === hits.found[row] ? WHOLE_WORD_POINTS : 0;
+    const bonus = list.kind(row) === 'area' ? WHOLE_AREA_POINTS : WHOLE_WORD_POINTS;
+    const whole = hits.whole[row] === hits.found[row] ? bonus : 0;
     return Math.round((standingOf(list, row, near) + whole) * 10) * list.size + row;
   });
   return Array.from(keys.sort().slice(-SHORTLIST), (key) => key % list.size);

@@ -37,7 +37,7 @@ function correctionsOf(list: Gazetteer, typed: string): string[] {
     capitalize(swapped(typed, middle - 1)),
   ];
   for (const needle of needles) {
-    for (let at = names.indexOf(needle); at >= 0; at = names.indexOf(needle, at + 1)) {
+    for (const at of list.offsetsOf(needle)) {
       let start = at;
       let end = at + needle.length;
       while (continuesWord(names.charCodeAt(start))) start--;
@@ -60,11 +60,11 @@ export function withCorrections(term: Term, corrections: string[]): Term {
   return { ...term, forms: [...term.forms, ...forms] };
 }
 
-/** The terms, each long one also standing for the list's words that are one slip away. */
-export function forgivingSlips(list: Gazetteer, terms: Term[]): Term[] {
-  return terms.map((term) =>
-    term.optional || term.typed.length < LONG_WORD
-      ? term
-      : withCorrections(term, correctionsOf(list, term.typed)),
+/** A reading in which long words also stand for the list's words one slip away, if it has any. */
+export function forgivingSlips(list: Gazetteer, terms: Term[]): Term[][] {
+  const corrections = terms.map(({ typed, optional }) =>
+    optional || typed.length < LONG_WORD || hasDigit(typed) ? [] : correctionsOf(list, typed),
   );
+  if (corrections.flat().length === 0) return [];
+  return [terms.map((term, index) => withCorrections(term, corrections[index]!))];
 }

@@ -2,7 +2,7 @@ import { Refusal, type Point } from '@route-alarm/core';
 import { readCoordinates } from './coordinates';
 
 const LINK =
-  /(?:\bgeo:|\b(?:https?|maps|comgooglemaps):\/\/|\b(?:[a-z]+\.)+[a-z]{2,5}\/[\w?#@])\S*/i;
+  /(?:\bgeo:|\b(?:https?|maps|comgooglemaps):\/\/|\b(?:[a-z]+\.)+[a-z]{2,5}[/?][\w?#@])\S*/i;
 const MAP_HOST = /^geo:|:\/\/|goo\.gl|google\.|\.apple|openstreetmap\.|osm\.org/i;
 const SHORT_LINK = /goo\.gl\/|g\.co\/|share\.google\/|maps\.apple(?:\.com)?\/p\/|\.org\/go\//i;
 const DIRECTIONS = /\/dir\/|\/directions|[?&](?:daddr|destination)=/i;

@@ -1,4 +1,11 @@
-import { AIRPORT_WORDS, SHORT_FORMS, STATION_WORDS, TRANSLATIONS, isFiller } from './vocabulary';
+import {
+  AIRPORT_WORDS,
+  LINKING_WORDS,
+  SHORT_FORMS,
+  STATION_WORDS,
+  TRANSLATIONS,
+  isFiller,
+} from './vocabulary';
 import { hasDigit } from './words';
 
 /** One spelling that a typed word may have in the list. Costs are in ranking points. */
@@ -55,11 +62,12 @@ function formsOf(word: string, unfinished: boolean): Form[] {
 /** Reads folded words as search terms. While `typing`, the last word may be unfinished. */
 export function termsOf(words: string[], typing: boolean): Term[] {
   const onlyFillers = words.every(isFiller);
-  return words.map((typed, index) => ({
-    typed,
-    forms: formsOf(typed, typing && index === words.length - 1),
-    optional: !onlyFillers && isFiller(typed),
-  }));
+  return words.map((typed, index) => {
+    const isLast = index === words.length - 1;
+    // At the end, "la" or "in" links nothing: it is a state's code or an unfinished word.
+    const optional = !onlyFillers && isFiller(typed) && !(isLast && LINKING_WORDS.has(typed));
+    return { typed, forms: formsOf(typed, typing && isLast), optional };
+  });
 }
 
 /** What it costs to read `word` as this term: Infinity where it can't be. */
