@@ -1,4 +1,4 @@
-import { canMarkLeft, isFinished, isLive } from '../alarms/lifecycle';
+import { canMarkLeft, isFinished } from '../alarms/lifecycle';
 import { applyEdit, newAlarm } from '../alarms/retime';
 import { Refusal, accept } from '../errors';
 import { arrivalRefusal } from '../plan/outlook';
@@ -43,7 +43,7 @@ export function saveAlarm(input: AlarmInput): Command<AlarmRecord> {
         (other) =>
           other.arrivalAt === arrivalAt &&
           !other.instance &&
-          isLive(other, now) &&
+          other.leftAt === undefined &&
           isSameTrip(other.trip, trip),
       );
       alarm = twin ?? newAlarm(context.newId(), trip, travel, arrivalAt);

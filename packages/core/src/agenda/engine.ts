@@ -7,7 +7,7 @@ import { RecordStore, type KeyValueStorage } from '../store/recordStore';
 import { NO_RECORDS, type Records } from '../store/records';
 import type { RouteService } from '../travel/route';
 import type { Command, Context } from './command';
-import { catchUpWith, recomputeTravel, refuseOverLimit } from './upkeep';
+import { catchUpWith, findTravel, refuseOverLimit, takeInTravel } from './upkeep';
 
 export interface AgendaParts {
   storage: KeyValueStorage;
@@ -65,8 +65,9 @@ export class Engine {
   run<T>(command: Command<T>): Promise<T> {
     return this.turns.runExclusive(async () => {
       const context = await this.load();
-      const { records: before, now } = context;
-      const { result, ...changes } = await command(context);
+      const { now } = context;
+      const before = catchUpWith(context.records, now);
+      const { result, ...changes } = await command({ ...context, records: before });
       const after = catchUpWith({ ...before, ...changes }, now);
       refuseOverLimit(before, after, now);
       await this.follow(await this.store.write(after, now), silencedBy(before, after, now));
@@ -77,9 +78,12 @@ export class Engine {
   refresh(): Promise<void> {
     return this.turns.runExclusive(async () => {
       const context = await this.load();
-      let records = await recomputeTravel(context);
+      const found = await findTravel(context);
+      // Read again: the app can be suspended while it waits for routes.
+      const now = this.parts.now();
+      let records = takeInTravel(catchUpWith(context.records, now), found, now);
       try {
-        records = await this.store.write(records, context.now);
+        records = await this.store.write(records, now);
       } finally {
         // All of this can be worked out again, so a full disk must not cost the user a morning.
         this.store.hold(records);
@@ -89,18 +93,15 @@ export class Engine {
   }
 
   async startAfresh(): Promise<void> {
-    await this.turns.runExclusive(async () => {
-      if (this.snapshot.unreadable) await this.store.setAside();
-    });
+    // Read once more: the fault may have passed since it was shown.
+    await this.turns.runExclusive(() => this.store.read().catch(() => this.store.setAside()));
     await this.refresh();
   }
 
   private async load(): Promise<Context> {
     const { routes, newId } = this.parts;
     try {
-      const stored = await this.store.read();
-      const now = this.parts.now();
-      return { records: catchUpWith(stored, now), now, routes, newId };
+      return { records: await this.store.read(), now: this.parts.now(), routes, newId };
     } catch (error) {
       if (error instanceof Refusal) this.publish({ loaded: true, unreadable: error.message });
       throw error;

@@ -1,7 +1,7 @@
 import { isFinished } from '../alarms/lifecycle';
 import { accept } from '../errors';
 import { followEdit } from '../routines/instances';
-import { dateSchema, daysSchema, isSameTrip, type TripInput } from '../store/inputs';
+import { dateSchema, daysSchema, enabledSchema, isSameTrip, type TripInput } from '../store/inputs';
 import { put, without, type RoutineRecord } from '../store/records';
 import { parseTime } from '../time/parseTime';
 import { mustFind, readTrip, type Command, type Context } from './command';
@@ -39,7 +39,7 @@ export function saveRoutine(input: RoutineInput): Command<RoutineRecord> {
       ...(await readTrip(context, input, old)),
     };
     const saved = old ? { ...old, ...definition } : routineFor(context, definition);
-    const routine = { ...saved, enabled: input.enabled ?? saved.enabled };
+    const routine = { ...saved, enabled: accept(enabledSchema, input.enabled ?? saved.enabled) };
     return {
       routines: put(routines, routine),
       alarms: followEdit(alarms, routine, context.now),
@@ -60,7 +60,7 @@ function updateRoutine(
 }
 
 export function setRoutineEnabled(routineId: string, enabled: boolean): Command {
-  return updateRoutine(routineId, () => ({ enabled }));
+  return updateRoutine(routineId, () => ({ enabled: accept(enabledSchema, enabled) }));
 }
 
 export function setSkipped(routineId: string, date: string, skipped: boolean): Command {

@@ -34,12 +34,15 @@ export function catchUpWith(records: Records, now: number): Records {
   };
 }
 
-/** Finds every route again from its stored start. A failure keeps the last one, marked stale. */
-export async function recomputeTravel(context: Context): Promise<Records> {
+/** By trip. `undefined` is a route that could not be found this time. */
+type FoundTravel = Map<Trip, Travel | undefined>;
+
+/** Finds every route again from its stored start. */
+export async function findTravel(context: Context): Promise<FoundTravel> {
   const { records, now } = context;
   const open = records.alarms.filter((alarm) => !isFinished(alarm, now));
   const trips = [...new Set([...records.routines, ...open].map(({ trip }) => trip))];
-  const found = new Map<Trip, Travel | undefined>();
+  const found: FoundTravel = new Map();
   await Promise.all(
     trips
       .filter((trip) => trip.ownTravelMinutes === undefined)
@@ -47,6 +50,11 @@ export async function recomputeTravel(context: Context): Promise<Records> {
         found.set(trip, await measureTravel(context, trip).catch(() => undefined)),
       ),
   );
+  return found;
+}
+
+/** Where no route was found, the last one stays, marked stale. */
+export function takeInTravel(records: Records, found: FoundTravel, now: number): Records {
   const latest = ({ trip, travel }: { trip: Trip; travel: Travel }): Travel =>
     found.has(trip) ? (found.get(trip) ?? { ...travel, stale: true }) : travel;
 

@@ -5,15 +5,19 @@ import { MINUTE, floorToMinute } from '../time/clock';
 import { journeyKey } from '../travel/journey';
 import { lastRingAt, wakeRingAt } from './lifecycle';
 
+/** Time for the write and the phone's calls. A reminder due sooner could pass before it is set. */
+const TIME_TO_SET = 5000;
+
 export function newAlarm(id: string, trip: Trip, travel: Travel, arrivalAt: number): AlarmRecord {
   return { id, trip, travel, ...workBack(arrivalAt, travel, trip), ticked: [] };
 }
 
 function catchUpFor(alarm: AlarmRecord, moved: Timing, now: number): AlarmRecord['catchUp'] {
-  if (moved.wakeAt > now) return undefined;
-  const fireAt = floorToMinute(now) + MINUTE;
+  const setBy = now + TIME_TO_SET;
+  if (moved.wakeAt > setBy) return undefined;
+  const fireAt = floorToMinute(setBy) + MINUTE;
   if (wakeRingAt(alarm) > now) return { index: 1, fireAt };
-  if (moved.departAt > now) return alarm.catchUp?.index === 1 ? alarm.catchUp : undefined;
+  if (moved.departAt > setBy) return alarm.catchUp?.index === 1 ? alarm.catchUp : undefined;
   return lastRingAt(alarm) > now ? { index: 5, fireAt } : alarm.catchUp;
 }
 

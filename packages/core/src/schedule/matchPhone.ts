@@ -44,7 +44,8 @@ async function match(
   const { scheduler } = phone;
   // Only the tray depends on these: what they leave pending is cancelled below.
   await Promise.allSettled(silenced.map((alarmId) => scheduler.cancelForAlarm(alarmId)));
-  let hindrances = (await scheduler.hindrances?.()) ?? [];
+  // Settings that cannot be read are no reason to leave the alarms unset.
+  let hindrances = (await scheduler.hindrances?.().catch(() => undefined)) ?? [];
   const pending = await scheduler.listPending();
   // Read after the list, so that a reminder which has just rung is not taken for a missing one.
   const now = phone.now();

@@ -50,7 +50,7 @@ export class PhoneQueue {
       for (const reminder of group) {
         if (!this.needsSetting(reminder, evenIfHeld)) continue;
         let outcome = await this.add(reminder);
-        if (outcome === 'refused') {
+        if (outcome === 'refused' && !this.held.has(reminder.notificationId)) {
           // Phones word "full" in their own ways. Making room, once, is the test for it.
           await this.cancelFarthest(groups.slice(position + 1));
           outcome = await this.add(reminder);
@@ -72,6 +72,7 @@ export class PhoneQueue {
   }
 
   private async add(reminder: Reminder): Promise<Outcome> {
+    if (this.hasPassed(reminder)) return 'set';
     if (this.held.size >= MOST_PENDING && !this.held.has(reminder.notificationId)) return 'refused';
     this.touched = true;
     try {
@@ -79,8 +80,14 @@ export class PhoneQueue {
       this.held.set(reminder.notificationId, reminder);
       return 'set';
     } catch (error) {
-      return String(error).toLowerCase().includes(PERMISSION_DENIED) ? 'denied' : 'refused';
+      if (String(error).toLowerCase().includes(PERMISSION_DENIED)) return 'denied';
+      return this.hasPassed(reminder) ? 'set' : 'refused';
     }
+  }
+
+  /** Its time came during this run. iOS rejects it, which says nothing about the others. */
+  private hasPassed({ fireAt }: Reminder): boolean {
+    return fireAt <= this.now();
   }
 
   private async cancelFarthest(groups: Reminder[][]): Promise<void> {

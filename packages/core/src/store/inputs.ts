@@ -36,13 +36,15 @@ export const daysSchema = v.pipe(
   v.transform((days) => [...new Set(days)].sort()),
 );
 
+const NOT_A_DATE = 'That is not a calendar date.';
+
 export const dateSchema = v.pipe(
-  v.string(),
-  v.check(
-    (date) => Date.parse(date) >= 0 && addDays(date, 0) === date,
-    'That is not a calendar date.',
-  ),
+  v.string(NOT_A_DATE),
+  v.isoDate(NOT_A_DATE),
+  v.check((date) => Date.parse(date) >= 0 && addDays(date, 0) === date, NOT_A_DATE),
 );
+
+export const enabledSchema = v.boolean('A routine is either on or off.');
 
 const modeSchema = v.picklist(TRAVEL_MODES, 'Travel is by transit, walk or drive.');
 

@@ -21,6 +21,18 @@ function isOversized(text: string): boolean {
   );
 }
 
+async function orRefuse(write: () => Promise<unknown>): Promise<void> {
+  try {
+    await write();
+  } catch (cause) {
+    throw new Refusal(
+      'write-failed',
+      'That could not be saved, so nothing changed. Free some storage and try again.',
+      { cause },
+    );
+  }
+}
+
 /** Keeps the records in one stored value, so that a write lands whole or not at all. */
 export class RecordStore {
   private readonly storage: KeyValueStorage;
@@ -60,7 +72,7 @@ export class RecordStore {
     if (isOversized(text)) {
       throw new Refusal('limit', 'The app is full. Delete some alarms or checklist items first.');
     }
-    if (text !== this.text) await this.save(RECORDS_KEY, text);
+    if (text !== this.text) await orRefuse(() => this.storage.setItem(RECORDS_KEY, text));
     this.text = text;
     this.records = records;
     return records;
@@ -74,19 +86,7 @@ export class RecordStore {
   /** Moves an unreadable value out of the way, keeping its bytes if the storage gives them up. */
   async setAside(): Promise<void> {
     const unreadable = await this.storage.getItem(RECORDS_KEY).catch(() => null);
-    if (unreadable !== null) await this.save(SET_ASIDE_KEY, unreadable);
-    await this.storage.removeItem(RECORDS_KEY);
-  }
-
-  private async save(key: string, text: string): Promise<void> {
-    try {
-      await this.storage.setItem(key, text);
-    } catch (cause) {
-      throw new Refusal(
-        'write-failed',
-        'That could not be saved, so nothing changed. Free some storage and try again.',
-        { cause },
-      );
-    }
+    if (unreadable !== null) await orRefuse(() => this.storage.setItem(SET_ASIDE_KEY, unreadable));
+    await orRefuse(() => this.storage.removeItem(RECORDS_KEY));
   }
 }
