@@ -44,6 +44,15 @@ describe('a recompute', () => {
     expect(world.wait('03-08 12:00')[0]).toMatchObject({ index: 1, fireAt: at('03-08 07:22') });
   });
 
+  test('that puts a routine’s departure back ahead sets that day', async () => {
+    const { world } = await commuterWorld();
+    world.route.travelMinutes = 120;
+    await world.openAt('03-07 13:00');
+    world.route.travelMinutes = 40;
+    await world.openAt('03-17 07:00');
+    expect(await world.armedOn('03-17')).toEqual(FIVE_TIMES);
+  });
+
   test('leaves a finished day alone', async () => {
     const { world } = await commuterWorld();
     world.route.travelMinutes = 5;

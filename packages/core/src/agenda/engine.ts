@@ -81,7 +81,8 @@ export class Engine {
       const found = await findTravel(context);
       // Read again: the app can be suspended while it waits for routes.
       const now = this.parts.now();
-      let records = takeInTravel(catchUpWith(context.records, now), found, now);
+      const before = catchUpWith(context.records, now);
+      let records = catchUpWith(takeInTravel(before, found, now), now);
       try {
         records = await this.store.write(records, now);
       } finally {
