@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-export type RefusalCode =
+type RefusalCode =
   | 'invalid'
   | 'too-soon'
   | 'limit'

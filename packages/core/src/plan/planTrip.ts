@@ -29,7 +29,7 @@ const tripFactsSchema = v.object({
 
 export type TripFacts = v.InferInput<typeof tripFactsSchema>;
 
-export interface Pace {
+interface Pace {
   prepMinutes: number;
   slowMode: boolean;
 }

@@ -3,7 +3,7 @@ import { MINUTE, formatClock, formatMinutes } from '../time/clock';
 import type { Timing } from './planTrip';
 import type { PlannedReminder } from './reminders';
 
-export interface Words {
+interface Words {
   title: string;
   body: string;
 }

@@ -5,7 +5,7 @@ import type { Point } from './geo';
 export const TRAVEL_MODES = ['transit', 'walk', 'drive'] as const;
 export type TravelMode = (typeof TRAVEL_MODES)[number];
 
-export const MOST_TRAVEL_MINUTES = 24 * 60;
+const MOST_TRAVEL_MINUTES = 24 * 60;
 const BAD_MINUTES = `Travel must be a number of minutes from 0 to ${MOST_TRAVEL_MINUTES}.`;
 const BAD_DISTANCE = 'Distance must be a number of kilometres, 0 or more.';
 
