@@ -7,7 +7,13 @@ export { canMarkLeft, isLive, remindersOf } from './alarms/lifecycle';
 export { Refusal, accept } from './errors';
 export { describeBufferLine } from './plan/buffer';
 export * from './plan/outlook';
-export { explainTiming, planTrip, type Plan, type TripFacts } from './plan/planTrip';
+export {
+  explainTiming,
+  planTrip,
+  prepMinutesSchema,
+  type Plan,
+  type TripFacts,
+} from './plan/planTrip';
 export type { DroppedReminder, PlannedReminder } from './plan/reminders';
 export { startsAsleep } from './plan/wording';
 export { WORKING_DAYS } from './routines/days';

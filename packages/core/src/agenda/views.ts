@@ -1,6 +1,6 @@
 import { isLive, phaseOf, remindersOf, type Phase } from '../alarms/lifecycle';
 import { BACKUP_DAYS, datesAhead, instanceId, runsOn } from '../routines/days';
-import { instanceOf, instancesByDay } from '../routines/instances';
+import { followEdit, instanceOf, instancesByDay } from '../routines/instances';
 import { lacksPermission, type PhoneState } from '../schedule/matchPhone';
 import { notificationIdOf } from '../schedule/wanted';
 import type { Trip } from '../store/inputs';
@@ -110,4 +110,14 @@ export function routineOutlook(
     outlook.setThrough = trip.instance?.date;
   }
   return outlook;
+}
+
+/** The next trip that a routine would have if it were saved like this. */
+export function previewRoutine(
+  routine: RoutineRecord,
+  { alarms }: Records,
+  now: number,
+): AlarmRecord | undefined {
+  const [next] = tripsAhead(routine, followEdit(alarms, routine, now), now);
+  return next;
 }
