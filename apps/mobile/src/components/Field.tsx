@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { corner, palette, size, space, tones, typefaces } from '@/theme/tokens';
+import { Txt } from './Txt';
+
+interface FieldProps extends TextInputProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  /** A short field beside its label, for a number. */
+  compact?: boolean;
+}
+
+export function Field({ label, hint, error, compact, ...input }: FieldProps): ReactElement {
+  return (
+    <View style={styles.field}>
+      <View style={compact ? styles.beside : styles.field}>
+        <Txt variant="strong" style={compact && styles.grow}>
+          {label}
+        </Txt>
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={palette.muted}
+          {...input}
+          style={[styles.input, compact && styles.compact, error !== undefined && styles.wrong]}
+        />
+      </View>
+      <Remark hint={hint} error={error} />
+    </View>
+  );
+}
+
+/** The line under a control: its error, or else its hint. */
+export function Remark({ hint, error }: Pick<FieldProps, 'hint' | 'error'>): ReactElement | null {
+  if (error !== undefined) {
+    return (
+      <Txt role="alert" variant="label" color={tones.urgent.text}>
+        {error}
+      </Txt>
+    );
+  }
+  return hint === undefined ? null : (
+    <Txt variant="caption" color={palette.slate}>
+      {hint}
+    </Txt>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.sm },
+  beside: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  grow: { flex: 1 },
+  input: {
+    minHeight: size.touch + space.xs,
+    paddingHorizontal: space.lg,
+    borderWidth: 1,
+    borderColor: palette.muted,
+    borderRadius: corner.md,
+    backgroundColor: palette.white,
+    color: palette.ink,
+    fontFamily: typefaces.medium,
+    fontSize: 17,
+  },
+  compact: { width: 88, paddingHorizontal: space.sm, textAlign: 'center' },
+  wrong: { borderColor: tones.urgent.text },
+});

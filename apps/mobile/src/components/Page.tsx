@@ -1,0 +1,98 @@
+import { router } from 'expo-router';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { palette, space } from '@/theme/tokens';
+import { Backdrop } from './Backdrop';
+import { IconButton } from './Button';
+import { Toast } from './Toast';
+import { Txt } from './Txt';
+
+/** Back, or to the list when this screen was opened directly. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+/** The padding of a scrolling page. On a tab it clears the tab bar and the button above it. */
+export function usePagePadding(): ViewStyle {
+  const tabBar = useContext(BottomTabBarHeightContext);
+  return {
+    paddingHorizontal: space.gutter,
+    paddingTop: space.sm,
+    paddingBottom: tabBar === undefined ? space.xl : tabBar + 96,
+  };
+}
+
+interface PageProps {
+  title: string;
+  /** Stays under the title. */
+  top?: ReactNode;
+  /** The main action, pinned within thumb reach. */
+  foot?: ReactNode;
+  floating?: ReactNode;
+  /** The child is a list that scrolls by itself. */
+  list?: boolean;
+  headerColor?: string;
+  children: ReactNode;
+}
+
+export function Page(props: PageProps): ReactElement {
+  const { title, top, foot, floating, list, headerColor, children } = props;
+  const insets = useSafeAreaInsets();
+  const tabBar = useContext(BottomTabBarHeightContext);
+  const padding = usePagePadding();
+  const onTab = tabBar !== undefined;
+
+  return (
+    <Backdrop>
+      <View role="main" style={[styles.fill, !onTab && { paddingBottom: insets.bottom }]}>
+        <View style={{ paddingTop: insets.top, backgroundColor: headerColor }}>
+          <View style={onTab ? styles.tabHeader : styles.header}>
+            {!onTab && (
+              <IconButton label="Back" icon="chevron-back" color={palette.ink} onPress={goBack} />
+            )}
+            <Txt variant={onTab ? 'hero' : 'section'} heading={1}>
+              {title}
+            </Txt>
+          </View>
+          {top}
+        </View>
+        <View style={styles.fill}>
+          {list ? (
+            children
+          ) : (
+            <ScrollView
+              contentContainerStyle={[styles.content, padding]}
+              keyboardShouldPersistTaps="handled"
+              keyboardDismissMode="interactive"
+            >
+              {children}
+            </ScrollView>
+          )}
+          <View style={[styles.overlay, { bottom: (tabBar ?? 0) + space.md }]}>
+            <Toast />
+            {floating}
+          </View>
+        </View>
+        {foot && <View style={styles.foot}>{foot}</View>}
+      </View>
+    </Backdrop>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', padding: space.xs, paddingRight: space.lg },
+  tabHeader: { paddingHorizontal: space.gutter, paddingTop: space.lg, paddingBottom: space.sm },
+  content: { gap: space.xl },
+  overlay: {
+    position: 'absolute',
+    left: space.gutter,
+    right: space.gutter,
+    gap: space.md,
+    pointerEvents: 'box-none',
+  },
+  foot: { paddingHorizontal: space.gutter, paddingVertical: space.md, gap: space.xs },
+});

@@ -1,0 +1,86 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MOTION_MS, corner, palette, size, space } from '@/theme/tokens';
+import { IconButton } from './Button';
+import { Inline } from './Card';
+import { Txt } from './Txt';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** It holds typed text, so a stray tap outside does not close it. */
+  dirty?: boolean;
+  children: ReactNode;
+}
+
+const SLIDE = { duration: MOTION_MS };
+
+/** Open while mounted. The modal around it keeps focus inside, and takes Back and Escape. */
+export function Sheet({ title, onClose, dirty, children }: SheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          disabled={dirty}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <GestureHandlerRootView style={styles.column}>
+          <BottomSheet
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            animationConfigs={SLIDE}
+            topInset={insets.top + space.lg}
+            handleComponent={null}
+            backgroundComponent={null}
+            // Dragging belongs to the wheels inside.
+            enableContentPanningGesture={false}
+          >
+            <BottomSheetScrollView style={styles.sheet} keyboardShouldPersistTaps="handled">
+              <View style={[styles.content, { paddingBottom: insets.bottom + space.gutter }]}>
+                <Inline>
+                  <Txt variant="section" heading={1} style={styles.title}>
+                    {title}
+                  </Txt>
+                  <IconButton label="Close" icon="close" onPress={onClose} />
+                </Inline>
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </GestureHandlerRootView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: palette.scrim },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: size.column,
+    alignSelf: 'center',
+    pointerEvents: 'box-none',
+  },
+  sheet: {
+    borderTopLeftRadius: corner.card,
+    borderTopRightRadius: corner.card,
+    backgroundColor: palette.white,
+  },
+  content: { paddingHorizontal: space.gutter, paddingTop: space.md, gap: space.md },
+  title: { flex: 1 },
+});

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { size } from '@/theme/tokens';
+
+interface TapProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Anything that can be tapped: large enough for a thumb, and it shows the press. */
+export function Tap({ style, role = 'button', ...props }: TapProps): ReactElement {
+  const still = useReducedMotion();
+  return (
+    <Pressable
+      role={role}
+      {...props}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        pressed && !still && styles.shrunk,
+        props.disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: size.touch, justifyContent: 'center' },
+  pressed: { opacity: 0.75 },
+  shrunk: { transform: [{ scale: 0.98 }] },
+  disabled: { opacity: 0.45 },
+});

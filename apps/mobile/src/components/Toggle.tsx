@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { MOTION_MS, corner, palette, space } from '@/theme/tokens';
+import { Tap } from './Tap';
+
+interface ToggleProps {
+  label: string;
+  on: boolean;
+  onChange: (on: boolean) => void;
+}
+
+/** React Native's own switch is too small a target, and its size cannot be set. */
+export function Toggle({ label, on, onChange }: ToggleProps): ReactElement {
+  const still = useReducedMotion();
+  return (
+    <Tap
+      role="switch"
+      aria-label={label}
+      aria-checked={on}
+      onPress={() => onChange(!on)}
+      style={styles.target}
+    >
+      <View style={[styles.track, on && styles.trackOn]}>
+        <Animated.View
+          style={[
+            styles.thumb,
+            {
+              transform: [{ translateX: on ? 20 : 0 }],
+              transitionProperty: 'transform',
+              transitionDuration: still ? 0 : MOTION_MS,
+            },
+          ]}
+        />
+      </View>
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { paddingLeft: space.sm },
+  track: { width: 52, padding: 3, borderRadius: corner.pill, backgroundColor: palette.muted },
+  trackOn: { backgroundColor: palette.deepMint },
+  thumb: { width: 26, height: 26, borderRadius: corner.pill, backgroundColor: palette.white },
+});

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { palette, textStyles } from '@/theme/tokens';
+
+export interface TxtProps extends TextProps {
+  variant?: keyof typeof textStyles;
+  color?: string;
+  heading?: 1 | 2;
+}
+
+export function Txt({ variant = 'body', color, heading, style, ...props }: TxtProps): ReactElement {
+  return (
+    <Text
+      {...(heading && { role: 'heading', 'aria-level': heading })}
+      {...props}
+      style={[styles.base, styles[variant], color !== undefined && { color }, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ ...textStyles, base: { color: palette.ink, flexShrink: 1 } });

@@ -1,0 +1,38 @@
+import { hasPoint, kmBetween, type Place, type Point } from '@route-alarm/core';
+import { describeKind } from '@route-alarm/places';
+import { memo, type ReactElement } from 'react';
+import type { IconName } from '../Icon';
+import { Row } from '../Row';
+import { formatKm } from '../trip/labels';
+
+const ICONS: Record<string, IconName> = {
+  Station: 'train-outline',
+  Airport: 'airplane-outline',
+  Town: 'business-outline',
+};
+
+interface PlaceRowProps {
+  place: Place;
+  near?: Point;
+  favorite: boolean;
+  onPick: (place: Place) => void;
+}
+
+/** Kind, area and distance, so that namesakes can be told apart. */
+export const PlaceRow = memo(function PlaceRow(props: PlaceRowProps): ReactElement {
+  const { place, near, favorite, onPick } = props;
+  const kind = describeKind(place);
+  const facts = [
+    place.approximate ? `${kind}, approximate` : kind,
+    place.address,
+    near && hasPoint(place) && formatKm(kmBetween(near, place)),
+  ];
+  return (
+    <Row
+      icon={favorite ? 'star' : (ICONS[kind] ?? 'location-outline')}
+      value={place.name}
+      detail={facts.filter(Boolean).join(' · ')}
+      onPress={() => onPick(place)}
+    />
+  );
+});

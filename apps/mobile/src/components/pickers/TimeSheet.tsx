@@ -1,0 +1,104 @@
+import { formatWallTime, parseTime, splitWallTime, twoDigits } from '@route-alarm/core';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useClock } from '@/services/clock';
+import { corner, palette } from '@/theme/tokens';
+import { Button } from '../Button';
+import { readInput } from '../feedback';
+import { Field } from '../Field';
+import { Sheet } from '../Sheet';
+import { WHEEL_ROW, Wheel } from './Wheel';
+
+const MINUTES = Array.from({ length: 60 }, (_, minute) => twoDigits(minute));
+const HOURS_24 = MINUTES.slice(0, 24);
+const HOURS_12 = Array.from({ length: 12 }, (_, hour) => `${hour || 12}`);
+const HALVES = ['AM', 'PM'];
+
+interface TimeSheetProps {
+  /** "HH:mm" */
+  initial: string;
+  onPick: (time: string) => void;
+  onClose: () => void;
+}
+
+export function TimeSheet({ initial, onPick, onClose }: TimeSheetProps): ReactElement {
+  const { hour12 } = useClock();
+  const [[hour, minute], setTime] = useState(splitWallTime(initial));
+  const [typed, setTyped] = useState('');
+  const [error, setError] = useState<string>();
+
+  const type = (text: string): void => {
+    const { value } = readInput(() => parseTime(text));
+    if (value) setTime(splitWallTime(value));
+    setTyped(text);
+    setError(undefined);
+  };
+  const turn = (toHour: number, toMinute: number): void => {
+    setTime([toHour, toMinute]);
+    setTyped('');
+    setError(undefined);
+  };
+  const confirm = (): void => {
+    const reading = readInput(() => parseTime(typed.trim() || formatWallTime(hour, minute)));
+    if (reading.value === undefined) return setError(reading.error);
+    onPick(reading.value);
+    onClose();
+  };
+
+  const hours = hour12 ? HOURS_12 : HOURS_24;
+  const onWheel = hour % hours.length;
+  return (
+    <Sheet title="Arrival time" onClose={onClose}>
+      {/* The field below does the same for screen readers and keyboards. */}
+      <View aria-hidden style={styles.wheels}>
+        <View style={styles.band} />
+        <Wheel
+          testID="hours"
+          labels={hours}
+          chosen={onWheel}
+          onChoose={(to) => turn(hour - onWheel + to, minute)}
+        />
+        <Wheel
+          testID="minutes"
+          labels={MINUTES}
+          chosen={minute}
+          onChoose={(to) => turn(hour, to)}
+        />
+        {hour12 && (
+          <Wheel
+            testID="halves"
+            labels={HALVES}
+            chosen={hour < 12 ? 0 : 1}
+            onChoose={(to) => turn(onWheel + to * 12, minute)}
+          />
+        )}
+      </View>
+      <Field
+        label="Or type a time"
+        placeholder={hour12 ? '9:30 pm' : '21:30'}
+        value={typed}
+        error={error}
+        autoCapitalize="none"
+        autoCorrect={false}
+        keyboardType="numbers-and-punctuation"
+        returnKeyType="done"
+        onChangeText={type}
+        onSubmitEditing={confirm}
+      />
+      <Button label={`Use ${formatWallTime(hour, minute, hour12)}`} onPress={confirm} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  wheels: { flexDirection: 'row', justifyContent: 'center' },
+  band: {
+    position: 'absolute',
+    top: 2 * WHEEL_ROW,
+    left: 0,
+    right: 0,
+    height: WHEEL_ROW,
+    borderRadius: corner.sm,
+    backgroundColor: palette.paleTint,
+  },
+});

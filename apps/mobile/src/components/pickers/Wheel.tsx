@@ -1,0 +1,102 @@
+import { memo, useCallback, useEffect, useRef, type ComponentRef, type ReactElement } from 'react';
+import { Platform, ScrollView, StyleSheet, Text, View } from 'react-native';
+import { palette, typefaces } from '@/theme/tokens';
+
+export const WHEEL_ROW = 44;
+
+interface WheelProps {
+  labels: string[];
+  chosen: number;
+  onChoose: (position: number) => void;
+  testID: string;
+}
+
+interface NotchProps {
+  label: string;
+  position: number;
+  chosen: boolean;
+  onPress: (position: number) => void;
+}
+
+const Notch = memo(function Notch({ label, position, chosen, onPress }: NotchProps): ReactElement {
+  // The rows must keep their height. The digits are already twice the size of body text.
+  return (
+    <Text
+      allowFontScaling={false}
+      onPress={() => onPress(position)}
+      style={[styles.notch, chosen && styles.chosen]}
+    >
+      {label}
+    </Text>
+  );
+});
+
+/** One snapping column of five rows. */
+export function Wheel({ labels, chosen, onChoose, testID }: WheelProps): ReactElement {
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  /** Where the wheel stands, to tell its own turning from a value set from outside. */
+  const standing = useRef<number>(undefined);
+  const turnTo = useCallback(
+    (position: number) => scroller.current?.scrollTo({ y: position * WHEEL_ROW, animated: false }),
+    [],
+  );
+
+  useEffect(() => {
+    if (standing.current === chosen) return;
+    standing.current = chosen;
+    turnTo(chosen);
+  }, [chosen, turnTo]);
+
+  return (
+    <ScrollView
+      ref={scroller}
+      testID={testID}
+      tabIndex={-1}
+      style={styles.wheel}
+      nestedScrollEnabled
+      showsVerticalScrollIndicator={false}
+      snapToInterval={WHEEL_ROW}
+      // A browser ignores the interval, but with paging it snaps to each row.
+      pagingEnabled={Platform.OS === 'web'}
+      scrollEventThrottle={16}
+      // On a phone there is nothing to scroll until the rows are laid out.
+      onContentSizeChange={() => turnTo(chosen)}
+      onScroll={({ nativeEvent }) => {
+        const nearest = Math.round(nativeEvent.contentOffset.y / WHEEL_ROW);
+        const position = Math.min(labels.length - 1, Math.max(0, nearest));
+        if (position === standing.current) return;
+        standing.current = position;
+        onChoose(position);
+      }}
+    >
+      <View style={styles.blank} />
+      <View style={styles.blank} />
+      {labels.map((label, position) => (
+        <Notch
+          key={label}
+          label={label}
+          position={position}
+          chosen={position === chosen}
+          onPress={turnTo}
+        />
+      ))}
+      <View style={styles.blank} />
+      <View style={styles.blank} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  wheel: { height: 5 * WHEEL_ROW, width: 84, flexGrow: 0 },
+  blank: { height: WHEEL_ROW },
+  notch: {
+    height: WHEEL_ROW,
+    lineHeight: WHEEL_ROW,
+    fontSize: 28,
+    fontFamily: typefaces.medium,
+    fontVariant: ['tabular-nums'],
+    textAlign: 'center',
+    color: palette.muted,
+  },
+  chosen: { fontSize: 42, fontFamily: typefaces.bold, color: palette.ink },
+});

@@ -1,0 +1,44 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {
+  createAgenda,
+  describeAlarm,
+  localRoutes,
+  type Agenda,
+  type AgendaSnapshot,
+  type Alarm,
+} from '@route-alarm/core';
+import { randomUUID } from 'expo-crypto';
+import { useSyncExternalStore } from 'react';
+import { useClock } from './clock';
+import { usesHour12 } from './hourCycle';
+import { askToNotify, scheduler } from './notifications';
+import { logError } from './usageLog';
+
+/** The one agenda, which the screens and the background task share. */
+export const agenda: Agenda = createAgenda({
+  storage: AsyncStorage,
+  scheduler,
+  routes: localRoutes,
+  now: () => Date.now(),
+  newId: randomUUID,
+  hour12: usesHour12,
+});
+
+export function useAgenda<T>(select: (snapshot: AgendaSnapshot) => T): T {
+  return useSyncExternalStore(agenda.subscribe, () => select(agenda.getSnapshot()));
+}
+
+/** Prompts if it still can, then sets the drafts. Saving never waits for the answer. */
+export function requestRinging(): void {
+  askToNotify()
+    .then(() => (agenda.getSnapshot().phone.hindrances.length > 0 ? agenda.refresh() : undefined))
+    .catch(logError);
+}
+
+export function useAlarm(alarmId: string): Alarm | undefined {
+  const record = useAgenda(({ records }) => records.alarms.find(({ id }) => id === alarmId));
+  const phone = useAgenda((snapshot) => snapshot.phone);
+  const { now } = useClock();
+  const alarm = record && describeAlarm(record, phone, now);
+  return alarm?.state === 'cancelled' ? undefined : alarm;
+}

@@ -1,0 +1,4 @@
+import { agenda } from './agenda';
+import { defineBackgroundRefresh } from './backgroundRefresh';
+
+defineBackgroundRefresh(agenda.refresh);

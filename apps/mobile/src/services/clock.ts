@@ -1,0 +1,21 @@
+import { dateOf, floorToMinute } from '@route-alarm/core';
+import { create } from 'zustand';
+import { usesHour12 } from './hourCycle';
+
+export interface Clock {
+  /** The start of this minute. Nothing on screen changes faster. */
+  now: number;
+  today: string;
+  hour12: boolean;
+}
+
+function readClock(): Clock {
+  const now = floorToMinute(Date.now());
+  return { now, today: dateOf(now), hour12: usesHour12() };
+}
+
+export const useClock = create<Clock>(readClock);
+
+export function tick(): void {
+  if (floorToMinute(Date.now()) !== useClock.getState().now) useClock.setState(readClock());
+}
