@@ -1,0 +1,1 @@
+export { AlarmDetailScreen as default } from '@/features/alarms/screen/AlarmDetailScreen';

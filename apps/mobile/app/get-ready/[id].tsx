@@ -1,0 +1,1 @@
+export { GetReadyScreen as default } from '@/features/get-ready/screen/GetReadyScreen';

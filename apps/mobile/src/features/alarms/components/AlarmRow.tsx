@@ -1,0 +1,101 @@
+import { formatClock, type Alarm } from '@route-alarm/core';
+import { router } from 'expo-router';
+import { memo, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Inline } from '@/components/Card';
+import { Icon, IconCircle } from '@/components/Icon';
+import { BigTime } from '@/components/plan/BigTime';
+import { Tap } from '@/components/Tap';
+import { MODES } from '@/components/trip/labels';
+import { Txt } from '@/components/Txt';
+import { useClock } from '@/services/clock';
+import { cardShadow, corner, palette, space, tones } from '@/theme/tokens';
+import { removeAlarm } from '../model/alarmActions';
+import { AlarmBadges } from './AlarmBadges';
+
+const DELETE_ACTION = [{ name: 'delete', label: 'Delete' }];
+/** Far enough that a slip of the thumb deletes nothing. */
+const SWIPE_TO_DELETE = 96;
+
+function Bin(): ReactElement {
+  return (
+    <View aria-hidden style={styles.bin}>
+      <Icon name="trash" color={palette.white} />
+    </View>
+  );
+}
+
+function AlarmRowView({ alarm }: { alarm: Alarm }): ReactElement {
+  const hour12 = useClock((clock) => clock.hour12);
+  const swipeable = useRef<SwipeableMethods>(null);
+  // With a mouse, letting go of a swipe also counts as a press.
+  const swiped = useRef(false);
+  const { id, place, mode, wakeAt, arrivalAt } = alarm;
+  // Closing matters only if the row is still there, because the delete failed.
+  const remove = (): void => void removeAlarm(alarm).then(() => swipeable.current?.close());
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      containerStyle={styles.frame}
+      rightThreshold={SWIPE_TO_DELETE}
+      renderRightActions={() => <Bin />}
+      onSwipeableOpenStartDrag={() => (swiped.current = true)}
+      onSwipeableWillOpen={remove}
+    >
+      <View style={styles.paper}>
+        <Tap
+          testID="alarm-row"
+          style={styles.row}
+          accessibilityActions={DELETE_ACTION}
+          onAccessibilityAction={remove}
+          onPressIn={() => (swiped.current = false)}
+          onPress={() => {
+            if (!swiped.current) router.navigate({ pathname: '/alarm/[id]', params: { id } });
+          }}
+        >
+          <Inline style={styles.top}>
+            <IconCircle name={MODES[mode].icon} />
+            <View style={styles.words}>
+              <BigTime at={wakeAt} color={alarm.ring === 'over' ? palette.muted : undefined} />
+              <Txt variant="strong" numberOfLines={2}>
+                {place.name}
+              </Txt>
+              <Txt variant="caption" color={palette.slate}>
+                {MODES[mode].label} · Arrive {formatClock(arrivalAt, hour12)}
+              </Txt>
+            </View>
+            <Icon name="chevron-forward" color={palette.muted} size={20} />
+          </Inline>
+          <AlarmBadges alarm={alarm} />
+        </Tap>
+      </View>
+    </Swipeable>
+  );
+}
+
+const SHOWN = ['id', 'trip', 'wakeAt', 'arrivalAt', 'state', 'ring', 'stale', 'instance'] as const;
+
+/** Alarms are described afresh on every change, so a row compares only what it shows. */
+export const AlarmRow = memo(AlarmRowView, (before, after) =>
+  SHOWN.every((key) => before.alarm[key] === after.alarm[key]),
+);
+
+const styles = StyleSheet.create({
+  frame: { borderRadius: corner.card, boxShadow: cardShadow },
+  paper: { backgroundColor: palette.white },
+  row: { padding: space.gutter, gap: space.md },
+  top: { gap: space.md },
+  words: { flex: 1 },
+  bin: {
+    flex: 1,
+    // Keeps its colour from showing at the card's rounded edge.
+    margin: 1,
+    borderRadius: corner.card,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: space.xxl,
+    backgroundColor: tones.urgent.text,
+  },
+});

@@ -1,0 +1,54 @@
+import {
+  canMarkLeft,
+  dateOf,
+  formatClock,
+  formatDay,
+  outlookAt,
+  type Alarm,
+} from '@route-alarm/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Inline } from '@/components/Card';
+import { Mascot } from '@/components/Mascot';
+import { BigTime } from '@/components/plan/BigTime';
+import { RingBadge } from '@/components/ring/RingBadge';
+import { wakeLabel } from '@/components/trip/labels';
+import { Txt } from '@/components/Txt';
+import { useClock } from '@/services/clock';
+import { palette, space, tones } from '@/theme/tokens';
+import { openGetReady } from '../model/alarmActions';
+
+/** The one answer of the Alarms screen: when to wake next or, once up, when to leave. */
+export function NextUp({ alarm }: { alarm: Alarm }): ReactElement {
+  const { now, today, hour12 } = useClock();
+  const { tone, pastWake } = outlookAt(alarm, alarm.travelMinutes, now);
+  const { wakeAt, departAt, arrivalAt, place } = alarm;
+
+  return (
+    <View testID="next-up" style={styles.hero}>
+      <Inline>
+        <View style={styles.words}>
+          <Txt variant="label" color={tones[tone].text}>
+            {pastWake ? 'Leave at' : `${wakeLabel(wakeAt)} · ${formatDay(dateOf(wakeAt), today)}`}
+          </Txt>
+          <BigTime large at={pastWake ? departAt : wakeAt} />
+        </View>
+        <Mascot tone={tone} size={88} />
+      </Inline>
+      <Txt variant="title" color={palette.slate}>
+        {pastWake
+          ? `Arrive ${formatClock(arrivalAt, hour12)} at ${place.name}`
+          : `Leave ${formatClock(departAt, hour12)} for ${place.name}`}
+      </Txt>
+      {alarm.ring !== 'set' && (
+        <Inline>
+          <RingBadge ring={alarm.ring} />
+        </Inline>
+      )}
+      {canMarkLeft(alarm, now) && <Button label="Get ready" onPress={() => openGetReady(alarm)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ hero: { gap: space.sm }, words: { flex: 1 } });

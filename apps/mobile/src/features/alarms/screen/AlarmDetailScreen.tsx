@@ -1,0 +1,77 @@
+import {
+  canMarkLeft,
+  explainTiming,
+  hasPoint,
+  remindersOf,
+  type RingStatus,
+} from '@route-alarm/core';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/Button';
+import { Card, Divider } from '@/components/Card';
+import { Gone } from '@/components/Gone';
+import { Later } from '@/components/Later';
+import { Notice } from '@/components/Notice';
+import { Page } from '@/components/Page';
+import { PlanSummary } from '@/components/plan/PlanSummary';
+import { Timeline } from '@/components/plan/Timeline';
+import { PhoneNotice } from '@/components/ring/PhoneNotice';
+import { Row } from '@/components/Row';
+import { originDetail, placeDetail } from '@/components/trip/labels';
+import { TickList } from '@/components/trip/TickList';
+import { useAlarm } from '@/services/agenda';
+import { useClock } from '@/services/clock';
+import { AlarmBadges } from '../components/AlarmBadges';
+import { DetailActions } from '../components/DetailActions';
+import { RouteMap } from '../components/RouteMap';
+import { openGetReady } from '../model/alarmActions';
+
+const WAITING: Partial<Record<RingStatus, string>> = {
+  backup: 'Only its wake-up is set so far',
+  'not-set': 'Its reminders are not set yet',
+};
+
+export function AlarmDetailScreen(): ReactElement {
+  const alarm = useAlarm(useLocalSearchParams<{ id: string }>().id);
+  const { now } = useClock();
+  if (!alarm) return <Gone title="Alarm" />;
+
+  const { place, origin, trip, travel, ring } = alarm;
+  const plan = { ...explainTiming(alarm, travel), reminders: remindersOf(alarm) };
+  const waiting = WAITING[ring];
+  return (
+    <Page
+      title="Alarm"
+      foot={
+        canMarkLeft(alarm, now) && <Button label="Get ready" onPress={() => openGetReady(alarm)} />
+      }
+    >
+      {ring !== 'over' && <PhoneNotice needed />}
+      {waiting !== undefined && (
+        <Notice
+          tone="firm"
+          title={waiting}
+          text="The phone holds only so many reminders, nearest first. Open the app closer to the day to set the rest."
+        />
+      )}
+      <AlarmBadges alarm={alarm} />
+      <PlanSummary plan={plan} travelMinutes={travel.travelMinutes} />
+      <Card rows>
+        <Row
+          icon="navigate-outline"
+          caption="From"
+          value={origin.text ?? 'Saved position'}
+          detail={originDetail(origin)}
+        />
+        <Divider />
+        <Row icon="location-outline" caption="To" value={place.name} detail={placeDetail(place)} />
+      </Card>
+      <Later>
+        <DetailActions alarm={alarm} />
+        {hasPoint(origin) && hasPoint(place) && <RouteMap from={origin} to={place} />}
+        <Timeline plan={plan} route={travel} trip={trip} />
+        <TickList alarm={alarm} />
+      </Later>
+    </Page>
+  );
+}

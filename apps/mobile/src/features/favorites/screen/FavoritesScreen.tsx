@@ -1,0 +1,103 @@
+import { LIMITS, favoritePlace, type Favorite, type Place, type Point } from '@route-alarm/core';
+import { placeAtPoint } from '@route-alarm/places';
+import { useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { Blank } from '@/components/Blank';
+import { AddButton, Button, IconButton } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { attempt, say } from '@/components/feedback';
+import { Page, usePagePadding } from '@/components/Page';
+import { PlaceDialog } from '@/components/pickers/PlaceDialog';
+import { TextSheet } from '@/components/pickers/TextSheet';
+import { Tap } from '@/components/Tap';
+import { startNewAlarm } from '@/components/trip/alarmDraft';
+import { placeDetail } from '@/components/trip/labels';
+import { Txt } from '@/components/Txt';
+import { agenda, useAgenda } from '@/services/agenda';
+import { palette, size, space } from '@/theme/tokens';
+
+function add(place: Place): void {
+  void attempt('add-favorite', () => agenda.addFavorite(place));
+}
+
+function remove({ id }: Favorite): void {
+  void attempt('delete-favorite', async () =>
+    say('Favorite deleted', await agenda.deleteFavorite(id)),
+  );
+}
+
+function FavoriteRow(props: { favorite: Favorite; onRename: () => void }): ReactElement {
+  const { favorite, onRename } = props;
+  const { label } = favorite;
+  const place = favoritePlace(favorite);
+  return (
+    <Card rows style={styles.card}>
+      <Tap onPress={() => startNewAlarm(place)} style={styles.words}>
+        <Txt variant="title">{label}</Txt>
+        <Txt variant="caption" color={palette.slate}>
+          {placeDetail(place) || 'Tap to set an alarm'}
+        </Txt>
+      </Tap>
+      <IconButton label={`Rename ${label}`} icon="create-outline" onPress={onRename} />
+      <IconButton label={`Delete ${label}`} icon="trash-outline" onPress={() => remove(favorite)} />
+    </Card>
+  );
+}
+
+export function FavoritesScreen(): ReactElement {
+  const favorites = useAgenda(({ records }) => records.favorites);
+  const padding = usePagePadding();
+  const [adding, setAdding] = useState(false);
+  const [renaming, setRenaming] = useState<Favorite>();
+  const startAdding = (): void => setAdding(true);
+  const addPosition = (point: Point): void => add(placeAtPoint(point, 'Saved position'));
+
+  return (
+    <Page
+      list
+      title="Favorites"
+      floating={favorites.length > 0 && <AddButton label="Add favorite" onPress={startAdding} />}
+    >
+      <FlatList
+        data={favorites}
+        renderItem={({ item }) => (
+          <FavoriteRow favorite={item} onRename={() => setRenaming(item)} />
+        )}
+        contentContainerStyle={[padding, styles.list]}
+        ListEmptyComponent={
+          <Blank
+            title="No favorites yet"
+            text="Keep the places you go to often. One tap then starts an alarm."
+          >
+            <Button label="Add favorite" icon="add" onPress={startAdding} />
+          </Blank>
+        }
+      />
+      {adding && (
+        <PlaceDialog
+          title="Add favorite"
+          label="Which place?"
+          onPick={add}
+          onPickPosition={addPosition}
+          onClose={() => setAdding(false)}
+        />
+      )}
+      {renaming && (
+        <TextSheet
+          title="Rename favorite"
+          label="Name"
+          hint={`Up to ${LIMITS.favoriteLabel} characters.`}
+          initial={renaming.label}
+          onSave={(label) => agenda.renameFavorite(renaming.id, label)}
+          onClose={() => setRenaming(undefined)}
+        />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: space.md },
+  card: { flexDirection: 'row', alignItems: 'center', paddingRight: space.sm },
+  words: { flex: 1, minHeight: size.row },
+});

@@ -1,0 +1,31 @@
+import { formatClock, formatMinutes, outlookAt, type Alarm, type Tone } from '@route-alarm/core';
+
+export interface Countdown {
+  tone: Tone;
+  lead: string;
+  figure: string;
+  detail: string;
+}
+
+export function countdownFor(alarm: Alarm, now: number, hour12: boolean): Countdown {
+  const { tone, minutesToLeave, arrivalIfLeavingNow } = outlookAt(alarm, alarm.travelMinutes, now);
+  const clock = (instant: number): string => formatClock(instant, hour12);
+  const due = `${alarm.place.name} by ${clock(alarm.arrivalAt)}`;
+
+  if (alarm.state === 'departed') {
+    return { tone: 'gentle', lead: 'No more reminders', figure: 'On your way', detail: due };
+  }
+  if (minutesToLeave > 0) {
+    const detail = `Leave at ${clock(alarm.departAt)} to reach ${due}.`;
+    return { tone, lead: 'Leave in', figure: formatMinutes(minutesToLeave), detail };
+  }
+  const detail = `Leave now and you reach ${alarm.place.name} at about ${clock(arrivalIfLeavingNow)}.`;
+  return minutesToLeave === 0
+    ? { tone, lead: 'Time is up', figure: 'Leave now', detail }
+    : {
+        tone,
+        lead: 'Past your leave time',
+        figure: `${formatMinutes(-minutesToLeave)} late`,
+        detail,
+      };
+}

@@ -1,0 +1,64 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LeaveGuard } from '@/components/LeaveGuard';
+import { Page } from '@/components/Page';
+import { changeAlarmDraft, useAlarmDraft } from '@/components/trip/alarmDraft';
+import { Txt } from '@/components/Txt';
+import { corner, palette, space } from '@/theme/tokens';
+
+const STEPS = ['Destination', 'Arrival', 'Review'];
+
+interface StepPageProps {
+  step: 1 | 2 | 3;
+  foot?: ReactNode;
+  list?: boolean;
+  children: ReactNode;
+}
+
+function StepMarker({ step }: { step: number }): ReactElement {
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Step ${step} of 3: ${STEPS[step - 1]}`}
+      style={styles.marker}
+    >
+      {STEPS.map((name, position) => (
+        <View key={name} style={styles.step}>
+          <View style={[styles.bar, position < step && styles.reached]} />
+          <Txt
+            numberOfLines={1}
+            variant={position + 1 === step ? 'label' : 'caption'}
+            color={position + 1 === step ? palette.deepMint : palette.slate}
+          >
+            {name}
+          </Txt>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function StepPage({ step, children, ...page }: StepPageProps): ReactElement {
+  const editing = useAlarmDraft((draft) => draft.editing);
+  const unsaved = useAlarmDraft((draft) => draft.unsaved && draft.firstStep === step);
+  const title = editing ? (editing.instance ? 'Edit this day' : 'Edit alarm') : 'New alarm';
+  return (
+    <Page {...page} title={title} top={<StepMarker step={step} />}>
+      {children}
+      <LeaveGuard unsaved={unsaved} onDiscard={() => changeAlarmDraft({ unsaved: false })} />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  marker: {
+    flexDirection: 'row',
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingBottom: space.sm,
+  },
+  step: { flexGrow: 1, flexShrink: 1, flexBasis: 90, gap: space.xs },
+  bar: { height: 4, borderRadius: corner.pill, backgroundColor: palette.border },
+  reached: { backgroundColor: palette.mint },
+});

@@ -1,0 +1,55 @@
+import { Redirect } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/Button';
+import { Later } from '@/components/Later';
+import { Notice } from '@/components/Notice';
+import { LateNotice } from '@/components/plan/LateNotice';
+import { PlanSummary } from '@/components/plan/PlanSummary';
+import { Timeline } from '@/components/plan/Timeline';
+import { PhoneNotice } from '@/components/ring/PhoneNotice';
+import { changeAlarmDraft, useAlarmDraft } from '@/components/trip/alarmDraft';
+import { ChecklistEditor } from '@/components/trip/ChecklistEditor';
+import { PrepCard } from '@/components/trip/PrepCard';
+import { TravelCard } from '@/components/trip/TravelCard';
+import { StepPage } from '../components/StepPage';
+import { useReview } from '../hooks/useReview';
+
+export function ReviewScreen(): ReactElement {
+  const draft = useAlarmDraft();
+  const { preview, plan, refusal, busy, setAlarm, makeRoutine } = useReview(draft);
+  const { trip, route } = preview;
+  if (!draft.place) return <Redirect href="/new" />;
+
+  const foot = (
+    <>
+      <Button
+        label={draft.editing ? 'Save changes' : 'Set alarm'}
+        icon="alarm"
+        disabled={busy}
+        onPress={setAlarm}
+      />
+      {!draft.editing && (
+        <Button label="Make it a routine" kind="quiet" disabled={busy} onPress={makeRoutine} />
+      )}
+    </>
+  );
+  return (
+    <StepPage step={3} foot={foot}>
+      <PhoneNotice needed={false} />
+      {refusal !== undefined && <Notice tone="urgent" title="Too soon" text={refusal} />}
+      {plan && route && <LateNotice plan={plan} travelMinutes={route.travelMinutes} />}
+      <PlanSummary plan={plan} travelMinutes={route?.travelMinutes} />
+      <Later>
+        <TravelCard draft={draft} onChange={changeAlarmDraft} preview={preview} />
+        <PrepCard draft={draft} onChange={changeAlarmDraft} />
+        {plan && route && trip && <Timeline plan={plan} route={route} trip={trip} />}
+        <ChecklistEditor
+          title="Checklist"
+          hint="Things to tick off while you get ready."
+          items={draft.checklist}
+          onChange={changeAlarmDraft}
+        />
+      </Later>
+    </StepPage>
+  );
+}

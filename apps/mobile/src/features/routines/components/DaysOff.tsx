@@ -1,0 +1,88 @@
+import { formatDate, routineOutlook, weekdayOf, type RoutineRecord } from '@route-alarm/core';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/Button';
+import { Card, Inline } from '@/components/Card';
+import { attempt } from '@/components/feedback';
+import { DateSheet } from '@/components/pickers/DateSheet';
+import { Txt } from '@/components/Txt';
+import { agenda } from '@/services/agenda';
+import { useClock } from '@/services/clock';
+import { palette } from '@/theme/tokens';
+
+function DayOff(props: { text: string; action: string; onPress: () => void }): ReactElement {
+  return (
+    <Inline wrap style={styles.line}>
+      <Txt variant="strong">{props.text}</Txt>
+      <Button label={props.action} kind="quiet" onPress={props.onPress} />
+    </Inline>
+  );
+}
+
+export function DaysOff({ routine }: { routine: RoutineRecord }): ReactElement {
+  const { now, today } = useClock();
+  const [picking, setPicking] = useState<'skip' | 'pause'>();
+  const { records, phone } = agenda.getSnapshot();
+  const { skipped, pausedUntil } = routineOutlook(routine, records, phone, now);
+  const skip = (date: string, on: boolean): void =>
+    void attempt('skip', () => agenda.setSkipped(routine.id, date, on));
+  const pause = (date?: string): void =>
+    void attempt('pause', () => agenda.pauseUntil(routine.id, date));
+  const close = (): void => setPicking(undefined);
+
+  return (
+    <Card title="Days off">
+      <Txt variant="caption" color={palette.slate}>
+        These apply at once. After a pause the routine resumes by itself.
+      </Txt>
+      {pausedUntil !== undefined && (
+        <DayOff
+          text={`Paused until ${formatDate(pausedUntil, today)}`}
+          action="Resume now"
+          onPress={() => pause()}
+        />
+      )}
+      {skipped.map((date) => (
+        <DayOff
+          key={date}
+          text={`Skips ${formatDate(date, today)}`}
+          action="Take back"
+          onPress={() => skip(date, false)}
+        />
+      ))}
+      <Button
+        label="Skip a day"
+        icon="play-skip-forward-outline"
+        kind="soft"
+        onPress={() => setPicking('skip')}
+      />
+      <Button
+        label="Pause until"
+        icon="pause-outline"
+        kind="soft"
+        onPress={() => setPicking('pause')}
+      />
+      {picking === 'skip' && (
+        <DateSheet
+          title="Which day?"
+          allows={(date) => routine.days.includes(weekdayOf(date)) && !skipped.includes(date)}
+          onPick={(date) => skip(date, true)}
+          onClose={close}
+        />
+      )}
+      {picking === 'pause' && (
+        <DateSheet
+          title="First day back"
+          chosen={pausedUntil}
+          allows={(date) => date > today}
+          onPick={pause}
+          onClose={close}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { justifyContent: 'space-between' },
+});

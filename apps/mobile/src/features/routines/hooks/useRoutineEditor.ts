@@ -1,0 +1,109 @@
+import {
+  Refusal,
+  WORKING_DAYS,
+  accept,
+  daysSchema,
+  explainTiming,
+  previewRoutine,
+  type Plan,
+  type RoutineRecord,
+} from '@route-alarm/core';
+import { useCallback, useState } from 'react';
+import { readInput, say, useAttempt } from '@/components/feedback';
+import { goBack } from '@/components/Page';
+import { blankDraft, draftOf, type TripDraft } from '@/components/trip/tripDraft';
+import { useStartFromPosition, useTripPreview, type TripPreview } from '@/components/trip/useTrip';
+import { agenda, requestRinging } from '@/services/agenda';
+import { useClock } from '@/services/clock';
+
+interface RoutineDraft extends TripDraft {
+  days: number[];
+  enabled: boolean;
+  unsaved: boolean;
+}
+
+interface RoutineEditor {
+  draft: RoutineDraft;
+  change: (changes: Partial<RoutineDraft>) => void;
+  preview: TripPreview;
+  daysError?: string;
+  /** The next trip, as it would be once saved and switched on. */
+  next?: { plan: Plan; travelMinutes: number };
+  busy: boolean;
+  save: () => void;
+  remove: (routineId: string) => void;
+}
+
+function firstDraft(routine?: RoutineRecord): RoutineDraft {
+  const trip = routine
+    ? draftOf(routine.trip, routine.arrivalTime)
+    : blankDraft(agenda.getSnapshot().records.settings);
+  return {
+    ...trip,
+    days: routine?.days ?? WORKING_DAYS,
+    enabled: routine?.enabled ?? true,
+    unsaved: false,
+  };
+}
+
+export function useRoutineEditor(routine?: RoutineRecord): RoutineEditor {
+  const { now } = useClock();
+  const [draft, setDraft] = useState(() => firstDraft(routine));
+  const [busy, run] = useAttempt();
+  const fillIn = useCallback(
+    (changes: Partial<RoutineDraft>) => setDraft((old) => ({ ...old, ...changes })),
+    [],
+  );
+  const change = useCallback(
+    (changes: Partial<RoutineDraft>) => fillIn({ unsaved: true, ...changes }),
+    [fillIn],
+  );
+  useStartFromPosition({ draft, onChange: fillIn });
+
+  const preview = useTripPreview(draft);
+  const { trip, route, obstacle } = preview;
+  const { arrivalTime, days, enabled } = draft;
+  const nextTrip =
+    trip &&
+    route &&
+    previewRoutine(
+      {
+        ...(routine ?? { id: '', skipped: [] }),
+        trip,
+        travel: { ...route, lastComputedAt: now, stale: false },
+        arrivalTime,
+        days,
+        enabled: true,
+      },
+      agenda.getSnapshot().records,
+      now,
+    );
+
+  const close = (): void => {
+    fillIn({ unsaved: false });
+    goBack();
+  };
+  return {
+    draft,
+    change,
+    preview,
+    daysError: readInput(() => accept(daysSchema, days)).error,
+    next: nextTrip && {
+      plan: explainTiming(nextTrip, nextTrip.travel),
+      travelMinutes: nextTrip.travel.travelMinutes,
+    },
+    busy,
+    save: () =>
+      run('save-routine', async () => {
+        if (!trip || obstacle) throw new Refusal('invalid', obstacle ?? '');
+        if (enabled) requestRinging();
+        await agenda.saveRoutine({ ...trip, id: routine?.id, arrivalTime, days, enabled });
+        close();
+      }),
+    remove: (routineId) =>
+      run('delete-routine', async () => {
+        close();
+        say('Routine deleted', await agenda.deleteRoutine(routineId));
+      }),
+  };
+}

@@ -1,0 +1,75 @@
+import { lacksPermission } from '@route-alarm/core';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ReactElement } from 'react';
+import { AppState } from 'react-native';
+import { Card, Divider } from '@/components/Card';
+import { attempt, say } from '@/components/feedback';
+import { HINDRANCES } from '@/components/ring/hindrances';
+import { mendRinging } from '@/components/ring/PhoneNotice';
+import { Row } from '@/components/Row';
+import { agenda, useAgenda } from '@/services/agenda';
+import { askForLocation, locationAccess } from '@/services/location';
+import { askToNotify } from '@/services/notifications';
+import { logError } from '@/services/usageLog';
+import { Group } from './Group';
+
+const LOCATION_WORDS = {
+  granted: 'Allowed. Used only as the start of a trip.',
+  unasked: 'Not asked yet',
+  denied: 'Turned off. You type your start instead.',
+};
+
+async function ringTest(): Promise<void> {
+  await askToNotify();
+  await agenda.ringSoundCheck();
+  const { hindrances, fault } = agenda.getSnapshot().phone;
+  if (lacksPermission(hindrances)) say('It can’t ring until notifications are allowed.');
+  else say(fault === 'failed' ? 'The phone would not take it.' : 'It will ring in a few seconds.');
+}
+
+export function Permissions(): ReactElement {
+  const hindrance = useAgenda(({ phone }) => phone.hindrances[0]);
+  const [location, setLocation] = useState<keyof typeof LOCATION_WORDS>();
+  const readLocation = useCallback(() => void locationAccess().then(setLocation, logError), []);
+  useFocusEffect(
+    useCallback(() => {
+      readLocation();
+      const subscription = AppState.addEventListener('change', readLocation);
+      return () => subscription.remove();
+    }, [readLocation]),
+  );
+
+  return (
+    <Group title="Permissions">
+      <Card rows>
+        <Row
+          tile
+          icon="notifications-outline"
+          value="Notifications"
+          detail={hindrance ? HINDRANCES[hindrance].cause : 'Allowed'}
+          onPress={hindrance && (() => mendRinging(hindrance))}
+        />
+        <Divider />
+        <Row
+          tile
+          icon="navigate-outline"
+          value="Location"
+          detail={location && LOCATION_WORDS[location]}
+          onPress={
+            location === 'granted'
+              ? undefined
+              : () => void attempt('ask-location', askForLocation).then(readLocation)
+          }
+        />
+        <Divider />
+        <Row
+          tile
+          icon="volume-high-outline"
+          value="Ring a test reminder"
+          detail="Hear how a wake-up sounds"
+          onPress={() => void attempt('test-reminder', ringTest)}
+        />
+      </Card>
+    </Group>
+  );
+}

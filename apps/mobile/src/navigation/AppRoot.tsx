@@ -1,0 +1,53 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { Stack } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useAgenda } from '@/services/agenda';
+import { mustStayOpen, onReminderTap } from '@/services/notifications';
+import { queryClient } from '@/services/queries';
+import { typefaces } from '@/theme/tokens';
+import { keepCurrent } from './keepCurrent';
+import { openReminder } from './openReminder';
+import { RingAlert } from './RingAlert';
+import { UnreadableScreen } from './Trouble';
+
+const FONTS = {
+  ...Ionicons.font,
+  [typefaces.medium]: require('../../assets/fonts/Pretendard-Medium.ttf'),
+  [typefaces.bold]: require('../../assets/fonts/Pretendard-Bold.ttf'),
+};
+
+void SplashScreen.preventAutoHideAsync();
+
+function Screens(): ReactElement {
+  // Only now is there a navigator for a tap that started the app.
+  useEffect(() => onReminderTap((tap) => void openReminder(tap)), []);
+  return <Stack screenOptions={{ headerShown: false }} />;
+}
+
+export function AppRoot(): ReactElement | null {
+  const [fontsLoaded, fontError] = useFonts(FONTS);
+  const loaded = useAgenda((snapshot) => snapshot.loaded);
+  const unreadable = useAgenda((snapshot) => snapshot.unreadable);
+  const ready = loaded && (fontsLoaded || fontError !== null);
+
+  useEffect(() => keepCurrent(), []);
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+  if (!ready) return null;
+
+  return (
+    <GestureHandlerRootView>
+      <QueryClientProvider client={queryClient}>
+        <StatusBar style="dark" />
+        {unreadable === undefined ? <Screens /> : <UnreadableScreen reason={unreadable} />}
+        {mustStayOpen && <RingAlert />}
+      </QueryClientProvider>
+    </GestureHandlerRootView>
+  );
+}

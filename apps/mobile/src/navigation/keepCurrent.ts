@@ -1,0 +1,57 @@
+import { HOUR } from '@route-alarm/core';
+import { AppState } from 'react-native';
+import { reportFailure } from '@/components/feedback';
+import { agenda } from '@/services/agenda';
+import { registerBackgroundRefresh } from '@/services/backgroundRefresh';
+import { tick } from '@/services/clock';
+import { watchNetwork } from '@/services/network';
+import { onReminderRing } from '@/services/notifications';
+import { logError, logEvent, setLogging } from '@/services/usageLog';
+
+function refresh(): void {
+  agenda.refresh().catch((error: unknown) => {
+    // An unreadable store has a screen of its own.
+    if (agenda.getSnapshot().unreadable) logError(error);
+    else reportFailure(error);
+  });
+}
+
+/** Changes every hour and with the zone, so that an app left open still rolls forward. */
+function hourAndZone(): string {
+  return `${Math.floor(Date.now() / HOUR)} ${new Date().getTimezoneOffset()}`;
+}
+
+/** Keeps the clock, the records and the phone up to date for as long as the app is open. */
+export function keepCurrent(): () => void {
+  let logging: boolean | undefined;
+  const stopFollowing = agenda.subscribe(() => {
+    tick();
+    const { unreadable, records } = agenda.getSnapshot();
+    if (unreadable || logging === records.settings.analyticsOptIn) return;
+    logging = records.settings.analyticsOptIn;
+    setLogging(logging).catch(reportFailure);
+  });
+
+  let period = hourAndZone();
+  // Polled, since a timer set for the next minute would miss a change of the clock.
+  const timer = setInterval(() => {
+    tick();
+    if (period !== hourAndZone()) refresh();
+    period = hourAndZone();
+  }, 1000);
+  const foreground = AppState.addEventListener('change', (state) => {
+    if (state === 'active') refresh();
+  });
+  const stopListening = onReminderRing(refresh);
+
+  logEvent('launch');
+  refresh();
+  watchNetwork();
+  void registerBackgroundRefresh();
+  return () => {
+    stopFollowing();
+    clearInterval(timer);
+    foreground.remove();
+    stopListening();
+  };
+}
