@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ComponentRef, ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { corner, palette, size, space, tones, typefaces } from '@/theme/tokens';
 import { Txt } from './Txt';
 
 interface FieldProps extends TextInputProps {
+  ref?: Ref<ComponentRef<typeof TextInput>>;
   label: string;
   hint?: string;
   error?: string;

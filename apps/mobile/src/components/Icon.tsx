@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
     width: sizes.touch,
     height: sizes.touch,
     borderRadius: corner.pill,
-    backgroundColor: palette.paleTint,
+    backgroundColor: palette.mintTint,
     alignItems: 'center',
     justifyContent: 'center',
   },

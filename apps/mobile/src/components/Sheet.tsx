@@ -13,13 +13,15 @@ interface SheetProps {
   onClose: () => void;
   /** It holds typed text, so a stray tap outside does not close it. */
   dirty?: boolean;
+  /** It has slid into place. */
+  onOpened?: () => void;
   children: ReactNode;
 }
 
 const SLIDE = { duration: MOTION_MS };
 
 /** Open while mounted. The modal around it keeps focus inside, and takes Back and Escape. */
-export function Sheet({ title, onClose, dirty, children }: SheetProps): ReactElement {
+export function Sheet({ title, onClose, dirty, onOpened, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <Modal
@@ -43,6 +45,7 @@ export function Sheet({ title, onClose, dirty, children }: SheetProps): ReactEle
             accessibilityRole={null}
             accessibilityLabel={null}
             animationConfigs={SLIDE}
+            onChange={onOpened}
             topInset={insets.top + space.lg}
             handleComponent={null}
             backgroundComponent={null}

@@ -9,7 +9,8 @@ import {
 import { useReducedMotion } from 'react-native-reanimated';
 import { size } from '@/theme/tokens';
 
-interface TapProps extends Omit<PressableProps, 'style'> {
+interface TapProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -19,6 +20,12 @@ export function Tap({ style, role = 'button', ...props }: TapProps): ReactElemen
   return (
     <Pressable
       role={role}
+      // A browser presses only buttons with Space, and people expect it of switches and ticks too.
+      onKeyDown={(event) => {
+        if (role === 'button' || event.nativeEvent.key !== ' ') return;
+        event.preventDefault();
+        props.onPress();
+      }}
       {...props}
       style={({ pressed }) => [
         styles.target,

@@ -27,7 +27,12 @@ const FavoriteChips = memo(function FavoriteChips(props: {
   onPick: (place: Place) => void;
 }): ReactElement {
   return (
-    <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.chips}>
+    <ScrollView
+      testID="chips"
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.chips}
+    >
       {props.favorites.slice(0, MOST_CHIPS).map((place) => (
         <Button
           key={place.id}

@@ -24,14 +24,14 @@ export const PlaceRow = memo(function PlaceRow(props: PlaceRowProps): ReactEleme
   const kind = describeKind(place);
   const facts = [
     place.approximate ? `${kind}, approximate` : kind,
-    place.address,
     near && hasPoint(place) && formatKm(kmBetween(near, place)),
   ];
   return (
     <Row
       icon={favorite ? 'star' : (ICONS[kind] ?? 'location-outline')}
+      caption={facts.filter(Boolean).join(' · ')}
       value={place.name}
-      detail={facts.filter(Boolean).join(' · ')}
+      detail={place.address}
       onPress={() => onPick(place)}
     />
   );

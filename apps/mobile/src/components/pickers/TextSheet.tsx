@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
 import { Button } from '../Button';
 import { explain } from '../feedback';
 import { Field } from '../Field';
@@ -23,13 +24,20 @@ export function TextSheet({
 }: TextSheetProps): ReactElement {
   const [text, setText] = useState(initial);
   const [error, setError] = useState<string>();
+  // Focusing it while the sheet is still off screen makes a browser scroll the sheet out of place.
+  const input = useRef<ComponentRef<typeof TextInput>>(null);
   const save = (): void => void onSave(text).then(onClose, (cause) => setError(explain(cause)));
 
   return (
-    <Sheet title={title} onClose={onClose} dirty={text !== initial}>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      dirty={text !== initial}
+      onOpened={() => input.current?.focus()}
+    >
       <Field
         {...field}
-        autoFocus
+        ref={input}
         selectTextOnFocus
         value={text}
         error={error}

@@ -12,10 +12,15 @@ interface PlanSummaryProps {
   /** Without a plan the card keeps its size, so that a field being typed in stays put. */
   plan?: Plan;
   travelMinutes?: number;
+  destination?: string;
 }
 
 /** Wake, leave and arrive in large type, over a bar of where the time goes. */
-export function PlanSummary({ plan, travelMinutes = 0 }: PlanSummaryProps): ReactElement {
+export function PlanSummary({
+  plan,
+  travelMinutes = 0,
+  destination,
+}: PlanSummaryProps): ReactElement {
   const { today } = useClock();
   const shares = [
     { name: 'Preparation', minutes: plan?.effectivePrepMinutes ?? 0, color: palette.mint },
@@ -32,6 +37,11 @@ export function PlanSummary({ plan, travelMinutes = 0 }: PlanSummaryProps): Reac
             : 'Wake up'}
         </Txt>
         <BigTime testID="wake-time" large at={plan?.wakeAt} />
+        {destination !== undefined && (
+          <Txt color={palette.slate} numberOfLines={2}>
+            for {destination}
+          </Txt>
+        )}
       </View>
       <Inline wrap>
         {[

@@ -1,5 +1,5 @@
 import { Redirect } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Later } from '@/components/Later';
 import { Notice } from '@/components/Notice';
@@ -18,8 +18,21 @@ export function ReviewScreen(): ReactElement {
   const draft = useAlarmDraft();
   const { preview, plan, refusal, busy, setAlarm, makeRoutine } = useReview(draft);
   const { trip, route } = preview;
+  // What is missing comes first, and then stays put so that nothing moves under the user's typing.
+  const [travelFirst, setTravelFirst] = useState(false);
+  if (!travelFirst && (preview.routeTrouble || draft.position === 'unavailable'))
+    setTravelFirst(true);
   if (!draft.place) return <Redirect href="/new" />;
 
+  const cards = [
+    <PlanSummary
+      key="plan"
+      plan={plan}
+      travelMinutes={route?.travelMinutes}
+      destination={draft.place.name}
+    />,
+    <TravelCard key="travel" draft={draft} onChange={changeAlarmDraft} preview={preview} />,
+  ];
   const foot = (
     <>
       <Button
@@ -38,9 +51,8 @@ export function ReviewScreen(): ReactElement {
       <PhoneNotice needed={false} />
       {refusal !== undefined && <Notice tone="urgent" title="Too soon" text={refusal} />}
       {plan && route && <LateNotice plan={plan} travelMinutes={route.travelMinutes} />}
-      <PlanSummary plan={plan} travelMinutes={route?.travelMinutes} />
+      {travelFirst ? cards.reverse() : cards}
       <Later>
-        <TravelCard draft={draft} onChange={changeAlarmDraft} preview={preview} />
         <PrepCard draft={draft} onChange={changeAlarmDraft} />
         {plan && route && trip && <Timeline plan={plan} route={route} trip={trip} />}
         <ChecklistEditor

@@ -1,0 +1,162 @@
+import { EIGHT_KM_AWAY, expect, test } from './support/app';
+
+test('from St Albans to Kings Cross, each reminder rings at the minute that Review showed', async ({
+  app,
+  page,
+}) => {
+  await page.addInitScript(() => {
+    const shown: string[] = (window.shown = []);
+    window.Notification = new Proxy(Notification, {
+      construct: (real, [title, options]) => {
+        shown.push(new Date().toISOString().slice(11, 16));
+        return new real(title, options);
+      },
+    });
+  });
+  await app.open();
+  await app.tap('New alarm');
+  await app.pick('kings cross', /London Kings Cross/);
+  await app.tap('Work out my wake-up');
+  await expect(app.id('travel')).toContainText('Estimate');
+  const times = await app.shownTimes();
+  expect(times).toHaveLength(5);
+  await app.save();
+  await page.reload();
+  await expect(app.id('alarm-row')).toContainText(times[0]);
+
+  for (const [rung, time] of times.entries()) {
+    await app.jumpTo(new Date(Date.parse(`2027-01-06T${time}Z`) - 20_000).toISOString());
+    expect(await page.evaluate(() => window.shown)).toHaveLength(rung);
+    await page.clock.runFor(21_000);
+    await expect(page.getByRole('dialog')).toContainText('London Kings Cross');
+    await app.tap('Dismiss');
+  }
+  expect(await page.evaluate(() => window.shown)).toEqual(times);
+  await app.jumpTo('2027-01-06T08:30Z');
+  await expect(app.id('alarm-row')).toContainText('Missed');
+});
+
+test('an arrival five minutes ahead is refused, and does not roll to tomorrow', async ({ app }) => {
+  await app.open('2027-01-06T08:55Z');
+  await app.tap('New alarm');
+  await app.pick(EIGHT_KM_AWAY, /^Point/);
+  await expect(app.text('less than 10 minutes ahead')).toBeVisible();
+  await expect(app.button(/^Date/)).toContainText('Today');
+  await expect(app.button('Work out my wake-up')).toBeDisabled();
+  await app.tap(/^Date/, /^Tomorrow/);
+  await expect(app.button('Work out my wake-up')).toBeEnabled();
+});
+
+test('two quick taps on Set alarm make one alarm', async ({ app }) => {
+  await app.open();
+  await app.review();
+  await app.button('Set alarm').evaluate((button: HTMLElement) => [button.click(), button.click()]);
+  await expect(app.id('alarm-row')).toHaveCount(1);
+  expect(await app.pending()).toHaveLength(5);
+});
+
+test('a departure that has passed opens Get ready', async ({ app }) => {
+  await app.open('2027-01-06T08:15Z');
+  await app.review();
+  await expect(app.text('Leave now and you arrive at about 08:55.')).toBeVisible();
+  await app.tap('Set alarm');
+  await expect(app.text('7 min late')).toBeVisible();
+  await app.tap('Back');
+  await expect(app.heading('Alarms')).toBeVisible();
+});
+
+test('a swipe deletes an alarm and Undo brings back its reminders', async ({ app }) => {
+  await app.open();
+  await app.review();
+  await app.save();
+  const before = await app.pending();
+  await app.swipeAway();
+  await expect(app.heading('No alarms yet')).toBeVisible();
+  expect(await app.pending()).toEqual([]);
+  await app.tap('Undo');
+  await expect(app.id('alarm-row')).toBeInViewport();
+  expect(await app.pending()).toEqual(before);
+});
+
+test('an alarm is edited, recalculated and deleted from its detail', async ({ app }) => {
+  await app.open();
+  await app.review();
+  await app.save();
+  await app.id('alarm-row').click();
+  await app.tap('Edit');
+  await app.setTime('10 AM');
+  await app.tap('Work out my wake-up');
+  await app.save('Save changes');
+  expect((await app.pendingTimes())[0]).toBe('Wed 08:28');
+  await app.id('alarm-row').click();
+  await app.tap('Recalculate');
+  await expect(app.text('The times are up to date.')).toBeVisible();
+  await expect(app.id('travel')).toContainText('40 min');
+  await app.tap('Delete');
+  await expect(app.heading('No alarms yet')).toBeVisible();
+  expect(await app.pending()).toEqual([]);
+});
+
+test('going back keeps what was entered, and leaving asks before losing it', async ({ app }) => {
+  await app.open();
+  await app.review({ time: '9.30', prep: '1h 5' });
+  await app.tap('Back');
+  await expect(app.button(/^Arrive at/)).toContainText('09:30');
+  await app.tap('Back', 'Back', 'Keep editing', /^Point/, 'Work out my wake-up');
+  await expect(app.id('preparation')).toContainText('1 h 5 min');
+  await app.tap('Back', 'Back', 'Back', 'Discard');
+  await expect(app.heading('No alarms yet')).toBeVisible();
+});
+
+test('the wheel and the slider change the times', async ({ app, page }) => {
+  await app.open();
+  await app.review();
+  await app.tap('Back', /^Arrive at/);
+  await app.id('hours').getByText('10').click();
+  await app.id('minutes').hover();
+  await page.mouse.wheel(0, 5 * 44 + 10);
+  await app.tap('Use 10:05', 'Work out my wake-up');
+  await expect(app.id('wake-time')).toHaveText('08:33');
+  await page.getByRole('slider').click();
+  await expect(app.field('Preparation minutes')).toHaveValue('90');
+  await expect(app.id('wake-time')).toHaveText('07:43');
+});
+
+test('bad input is refused beside its field and stays as typed', async ({ app }) => {
+  await app.open();
+  await app.review({ prep: '181', minutes: '0' });
+  await expect(app.text(/Preparation must be .* 0 to 180/)).toBeVisible();
+  await expect(app.text(/Travel time must be .* 1 to 720/)).toBeVisible();
+  await app.addItems('x'.repeat(61));
+  await expect(app.text('at most 60 characters')).toBeVisible();
+  await expect(app.field('Checklist item')).toHaveValue('x'.repeat(61));
+  await app.tap('Close', 'Back');
+  await app.setTime('9:75');
+  await expect(app.text('Minutes run from 00 to 59.')).toBeVisible();
+});
+
+test('no route says so and offers the other modes', async ({ app }) => {
+  await app.open();
+  await app.tap('New alarm');
+  await app.pick('heathrow', /London Heathrow Airport/);
+  await app.page.getByRole('radio', { name: 'Walk' }).click();
+  await app.tap('Work out my wake-up');
+  await expect(app.text('No walk route found.')).toBeVisible();
+  await app.tap('Drive');
+  await expect(app.id('travel')).toContainText('Drive');
+});
+
+test.describe('on a 12-hour clock', () => {
+  test.use({ locale: 'en-US' });
+
+  test('times and reminders have AM and PM', async ({ app }) => {
+    await app.open();
+    await app.review({ time: '1:30 pm' });
+    await expect(app.id('wake-time')).toHaveText('12:02 PM');
+    await app.save();
+    expect((await app.pending())[0]).toMatchObject({
+      title: 'Time to start getting ready',
+      body: expect.stringContaining('Leave at 12:42 PM'),
+    });
+  });
+});

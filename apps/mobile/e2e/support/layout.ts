@@ -1,0 +1,47 @@
+import type { Page } from '@playwright/test';
+
+/** Waits out motion and scrolls the page to its top or end. Resolves to whether it scrolls. */
+export async function settle(page: Page, toEnd = false) {
+  await page.waitForTimeout(500);
+  const scrolls = await page.evaluate((end) => {
+    (document.activeElement as HTMLElement).blur();
+    const scrollers = [...document.querySelectorAll('div, main')].filter(
+      (element) =>
+        element.scrollHeight > element.clientHeight + 1 &&
+        getComputedStyle(element).overflowY === 'auto' &&
+        !element.closest('[aria-hidden="true"]'),
+    );
+    for (const element of scrollers) element.scrollTop = end ? element.scrollHeight : 0;
+    return scrollers.length > 0;
+  }, toEnd);
+  await page.waitForTimeout(100);
+  return scrolls;
+}
+
+/** Doubles text and nothing else, as a phone's largest text setting does. */
+export async function doubleText(page: Page) {
+  await page.addInitScript(() => {
+    const { insertRule } = CSSStyleSheet.prototype;
+    CSSStyleSheet.prototype.insertRule = function (rule, index) {
+      const doubled = rule.replace(
+        /(font-size|line-height):\s*(\d+)px/g,
+        (_, name, px) => `${name}:${px * 2}px`,
+      );
+      return insertRule.call(this, doubled, index);
+    };
+  });
+}
+
+/** Text that pokes out of the window sideways. A line of chips scrolls, so it may. */
+export function clippedText(page: Page) {
+  return page.evaluate(() =>
+    [...document.querySelectorAll('[dir="auto"], h1, h2')]
+      .filter((element) => {
+        const { left, right, width } = element.getBoundingClientRect();
+        const hidden =
+          width === 0 || element.closest('[aria-hidden="true"], [data-testid="chips"]');
+        return !hidden && (left < -1 || right > innerWidth + 1);
+      })
+      .map((element) => element.textContent),
+  );
+}
