@@ -1,13 +1,21 @@
 import type { Point } from '@route-alarm/core';
 import Constants from 'expo-constants';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import MapView, { Marker, PROVIDER_GOOGLE, Polyline, type LatLng } from 'react-native-maps';
+import MapView, {
+  Marker,
+  PROVIDER_GOOGLE,
+  Polyline,
+  type LatLng,
+  type Region,
+} from 'react-native-maps';
 import { useOffline } from '@/services/network';
 import { corner, palette } from '@/theme/tokens';
 
 const GIVE_UP_MS = 15_000;
-const EDGE = { top: 48, right: 40, bottom: 32, left: 40 };
+/** Leaves room for the pins. */
+const SPREAD = 1.8;
+const LEAST_DEGREES = 0.005;
 
 interface RouteMapProps {
   from: Point;
@@ -18,9 +26,22 @@ function toLatLng({ lat, lng }: Point): LatLng {
   return { latitude: lat, longitude: lng };
 }
 
+function regionAround(from: Point, to: Point): Region {
+  const wrap = (degrees: number): number => ((degrees + 540) % 360) - 180;
+  const span = (degrees: number, most: number): number =>
+    Math.min(most, Math.max(LEAST_DEGREES, Math.abs(degrees) * SPREAD));
+  // The short way round, which may cross the date line.
+  const east = wrap(to.lng - from.lng);
+  return {
+    latitude: (from.lat + to.lat) / 2,
+    longitude: wrap(from.lng + east / 2),
+    latitudeDelta: span(to.lat - from.lat, 170),
+    longitudeDelta: span(east, 350),
+  };
+}
+
 /** There is no event for failed tiles, so the map loads unseen and takes its place once drawn. */
 function LoadingMap({ from, to }: RouteMapProps): ReactElement | null {
-  const map = useRef<MapView>(null);
   const [state, setState] = useState<'loading' | 'drawn' | 'failed'>('loading');
   useEffect(() => {
     if (state !== 'loading') return;
@@ -30,8 +51,6 @@ function LoadingMap({ from, to }: RouteMapProps): ReactElement | null {
   if (state === 'failed') return null;
 
   const ends = [toLatLng(from), toLatLng(to)];
-  const fit = (): void =>
-    map.current?.fitToCoordinates(ends, { edgePadding: EDGE, animated: false });
   return (
     <View
       accessible
@@ -41,16 +60,13 @@ function LoadingMap({ from, to }: RouteMapProps): ReactElement | null {
       style={[styles.frame, state !== 'drawn' && styles.unseen]}
     >
       <MapView
-        ref={map}
         testID="route-map"
         provider={PROVIDER_GOOGLE}
         style={StyleSheet.absoluteFill}
         toolbarEnabled={false}
-        onMapReady={fit}
-        onMapLoaded={() => {
-          if (state === 'loading') fit();
-          setState('drawn');
-        }}
+        // Not `fitToCoordinates`, which throws on Android until the map has been laid out.
+        initialRegion={regionAround(from, to)}
+        onMapLoaded={() => setState('drawn')}
       >
         <Polyline coordinates={ends} geodesic strokeColor={palette.deepMint} strokeWidth={4} />
         <Marker coordinate={toLatLng(from)} pinColor={palette.mint} />
