@@ -1,0 +1,96 @@
+// Runs the real routes, agenda and phone adapter. Import it first in a screen test.
+import { forgetAgenda } from './nativeParts';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { join } from 'node:path';
+import { Platform } from 'react-native';
+import { clearMessage } from '@/components/feedback';
+import { agenda } from '@/services/agenda';
+import { tick } from '@/services/clock';
+import { device } from '../fakes/device';
+import { phone } from '../fakes/expoNotifications';
+
+export { agenda, device, phone, screen };
+
+/** A wall-clock time in January 2027, when no zone changes its clocks. The 6th is a Wednesday. */
+export const jan = (day, hour, minute = 0) => new Date(2027, 0, day, hour, minute).getTime();
+
+export const TRIP = {
+  place: { id: 'kgx', name: 'Kings Cross', lat: 51.5308, lng: -0.1229 },
+  origin: { text: 'Home', lat: 51.4627, lng: -0.1145 },
+  mode: 'transit',
+  prepMinutes: 40,
+  slowMode: false,
+  checklist: ['Keys', 'Wallet'],
+};
+
+export const saveAlarm = (changes = {}) =>
+  agenda.saveAlarm({ ...TRIP, arrivalAt: jan(6, 9), ...changes });
+
+export const saveRoutine = () =>
+  agenda.saveRoutine({ ...TRIP, arrivalTime: '09:00', days: [1, 2, 3, 4, 5], enabled: true });
+
+export const pendingFor = ({ id }) =>
+  phone.pending.filter(({ content }) => content.threadIdentifier === id);
+
+export const runOn = (os) => jest.replaceProperty(Platform, 'OS', os);
+
+/** Does something to the open app, and lets all that follows from it finish. */
+export async function settle(deed = () => {}) {
+  await act(async () => {
+    await deed();
+    await jest.advanceTimersByTimeAsync(0);
+  });
+  // What a new screen's effects start comes a turn later.
+  await act(() => jest.advanceTimersByTimeAsync(100));
+}
+
+export async function press(name) {
+  await fireEvent.press(screen.getByRole('button', { name }));
+  await settle();
+}
+
+/** Ends the process. The storage and the phone's notifications outlive it. */
+export async function kill() {
+  await cleanup();
+  forgetAgenda();
+  clearMessage();
+}
+
+let router;
+export const path = () => decodeURIComponent(router.getPathname());
+
+/** Always a cold start. */
+export async function launch(initialUrl = '/') {
+  await kill();
+  tick();
+  router = await renderRouter(join(__dirname, '../../app'), { initialUrl });
+  await settle();
+}
+
+/** Moves the clock with the app killed, and gives the id of the last reminder that rang. */
+export async function sleepUntil(instant) {
+  await kill();
+  jest.setSystemTime(instant);
+  return (await phone.deliverDue({ appOpen: false })).at(-1)?.identifier;
+}
+
+let printed;
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: jan(6, 5) });
+  printed = ['warn', 'error'].map((level) => jest.spyOn(console, level));
+  await AsyncStorage.clear();
+  phone.reset();
+  device.reset();
+  await kill();
+});
+
+afterEach(async () => {
+  await cleanup();
+  const warnings = printed.flatMap((spy) => spy.mock.calls);
+  printed.forEach((spy) => spy.mockRestore());
+  runOn('ios');
+  expect(warnings).toEqual([]);
+});

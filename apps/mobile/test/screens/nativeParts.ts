@@ -1,0 +1,46 @@
+// Puts the stand-ins in place. Import it ahead of any of the app's modules.
+import { randomUUID } from 'node:crypto';
+// The router installs mocks of its own as it loads, and ours must come after them.
+import 'expo-router/testing-library';
+import * as standIns from '../fakes/device';
+
+// The router's mock of it has no listeners on shared values, which a swipeable row needs.
+jest.dontMock('react-native-reanimated');
+jest.doMock('expo-notifications', () => jest.requireActual('../fakes/expoNotifications'));
+jest.doMock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.doMock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+jest.doMock('@react-native-community/netinfo', () => standIns.netInfo);
+jest.doMock('expo-background-fetch', () => standIns.backgroundFetch);
+jest.doMock('expo-task-manager', () => standIns.taskManager);
+jest.doMock('expo-haptics', () => standIns.haptics);
+jest.doMock('react-native-maps', () => standIns.maps);
+jest.doMock('expo-crypto', () => ({ randomUUID }));
+jest.doMock('expo-localization', () => ({ getCalendars: () => [{ uses24hourClock: true }] }));
+
+Object.assign(jest.requireMock('expo-linking'), standIns.linking);
+Object.assign(jest.requireActual('react-native').AppState, standIns.appState);
+jest.doMock('expo-constants', () => standIns.constants);
+
+const core = jest.requireActual('@route-alarm/core');
+let agendaParts;
+let running;
+
+/** The app keeps one agenda for its life. Behind that one, each process gets a real, new one. */
+jest.doMock('@route-alarm/core', () => ({
+  ...core,
+  createAgenda(given) {
+    agendaParts = given;
+    running = core.createAgenda(agendaParts);
+    const forward = (name) => [name, (...args) => running[name](...args)];
+    return Object.fromEntries(Object.keys(running).map(forward));
+  },
+}));
+
+export function forgetAgenda() {
+  running = core.createAgenda(agendaParts);
+}

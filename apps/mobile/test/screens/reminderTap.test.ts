@@ -1,0 +1,147 @@
+import {
+  agenda,
+  device,
+  jan,
+  launch,
+  path,
+  pendingFor,
+  phone,
+  press,
+  runOn,
+  saveAlarm,
+  saveRoutine,
+  screen,
+  settle,
+  sleepUntil,
+} from './app';
+import { fireEvent } from '@testing-library/react-native';
+
+const LEFT = "I've left";
+const GONE = 'That alarm is over, or was deleted.';
+
+/** An alarm whose wake-up has just rung, with the app killed. */
+async function wakeUp() {
+  const alarm = await saveAlarm();
+  return { alarm, rung: await sleepUntil(alarm.wakeAt) };
+}
+
+/** A wake-up that the phone holds for a day weeks away, which has no alarm yet. */
+async function setBackup() {
+  await saveRoutine();
+  const backup = phone.pending.find(({ date }) => date > jan(26, 0) && date < jan(27, 0));
+  const id = backup.content.threadIdentifier;
+  expect(agenda.listAlarms().map((alarm) => alarm.id)).not.toContain(id);
+  return { ...backup, id };
+}
+
+function expectLeft(alarm) {
+  expect(screen.getByText('On your way')).toBeOnTheScreen();
+  expect(agenda.listAlarms()).toMatchObject([{ id: alarm.id, state: 'departed' }]);
+  expect([pendingFor(alarm), phone.presented]).toEqual([[], []]);
+}
+
+describe('a tap that starts the app', () => {
+  it('opens Get ready over the list, and only on that launch', async () => {
+    const { alarm, rung } = await wakeUp();
+    phone.coldStart(rung);
+    await launch();
+    expect(path()).toBe(`/get-ready/${alarm.id}`);
+    expect(screen.getByText('40 min')).toBeOnTheScreen();
+    expect(pendingFor(alarm)).toHaveLength(4);
+
+    await press('Back');
+    expect(screen.getByRole('heading', { name: 'Alarms' })).toBeOnTheScreen();
+    await launch();
+    expect(path()).toBe('/');
+  });
+
+  it('makes a backup’s alarm, opens it and sets its other reminders', async () => {
+    const { id, date } = await setBackup();
+    phone.coldStart(await sleepUntil(date));
+    await launch();
+    expect(path()).toBe(`/get-ready/${id}`);
+    expect(screen.getByRole('button', { name: /I’ve left/ })).toBeOnTheScreen();
+    expect(pendingFor({ id })).toHaveLength(4);
+  });
+
+  it('leads to the list with a message when the alarm is gone', async () => {
+    const { alarm, rung } = await wakeUp();
+    phone.coldStart(rung);
+    await agenda.deleteAlarm(alarm.id);
+    await launch();
+    expect(path()).toBe('/');
+    expect(screen.getByText(GONE)).toBeOnTheScreen();
+  });
+
+  it('does not count down again after "I’ve left"', async () => {
+    const { alarm, rung } = await wakeUp();
+    phone.coldStart(rung);
+    await agenda.markLeft(alarm.id);
+    await launch();
+    expect(path()).toBe('/');
+    expect(screen.getByText(GONE)).toBeOnTheScreen();
+    expect(pendingFor(alarm)).toEqual([]);
+  });
+});
+
+describe('a tap while the app is open', () => {
+  it('opens one Get ready, however many reminders are tapped', async () => {
+    const { alarm, rung } = await wakeUp();
+    await launch('/routines');
+    await settle(() => phone.tap(rung));
+    await settle(() => phone.tap(pendingFor(alarm)[0].identifier));
+    expect(path()).toBe(`/get-ready/${alarm.id}`);
+    await press('Back');
+    expect(path()).toBe('/routines');
+  });
+
+  it('waits for a backup’s alarm when the app has been suspended for weeks', async () => {
+    const { id, date, identifier } = await setBackup();
+    await launch();
+    jest.setSystemTime(date);
+    await phone.deliverDue({ appOpen: false });
+    await settle(() => phone.tap(identifier));
+    expect(path()).toBe(`/get-ready/${id}`);
+    expect(screen.getByText('40 min')).toBeOnTheScreen();
+  });
+
+  it('leaves another screen for the list when the alarm is long over', async () => {
+    await saveAlarm();
+    const rung = await sleepUntil(jan(6, 12));
+    await launch('/routines');
+    await settle(() => phone.tap(rung));
+    expect(path()).toBe('/');
+    expect(screen.getByText(GONE)).toBeOnTheScreen();
+  });
+});
+
+describe.each(['ios', 'android'])('the notification’s "I’ve left" on %s', (os) => {
+  beforeEach(() => runOn(os));
+
+  it('ends the alarm from a killed app', async () => {
+    const { alarm, rung } = await wakeUp();
+    phone.coldStart(rung, LEFT);
+    await launch();
+    expectLeft(alarm);
+  });
+
+  it('ends the alarm in the open app', async () => {
+    const { alarm, rung } = await wakeUp();
+    await launch();
+    await settle(() => phone.tap(rung, LEFT));
+    expectLeft(alarm);
+  });
+});
+
+it('answers a tick and "I’ve left" with haptics', async () => {
+  const { alarm } = await wakeUp();
+  await launch(`/get-ready/${alarm.id}`);
+  await fireEvent.press(screen.getByRole('checkbox', { name: /Keys/ }));
+  await settle();
+  expect(screen.getByRole('checkbox', { name: /Keys/ })).toBeChecked();
+  expect(device.haptics).toEqual(['selection']);
+
+  await press(/I’ve left/);
+  expect(device.haptics).toEqual(['selection', 'success']);
+  expectLeft(alarm);
+});
