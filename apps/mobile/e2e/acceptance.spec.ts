@@ -112,7 +112,7 @@ test.describe(() => {
     await expect(app.text('Choose a start address first.')).toBeVisible();
     expect(await app.pending()).toEqual([]);
     await app.tap(/^From/);
-    await app.pick('st albans city', /^Station.*St Albans/);
+    await app.pick('st albans station', /^Station.*St Albans/);
     await app.save();
     expect(await app.pending()).toHaveLength(5);
   });

@@ -3,22 +3,24 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { MOTION_MS, corner, palette, space } from '@/theme/tokens';
 import { Tap } from './Tap';
+import { useEarlyAnswer } from './useEarlyAnswer';
 
 interface ToggleProps {
   label: string;
   on: boolean;
-  onChange: (on: boolean) => void;
+  onChange: (on: boolean) => void | Promise<void>;
 }
 
 /** React Native's own switch is too small a target, and its size cannot be set. */
-export function Toggle({ label, on, onChange }: ToggleProps): ReactElement {
+export function Toggle({ label, on: stored, onChange }: ToggleProps): ReactElement {
+  const [on, setOn] = useEarlyAnswer(stored, onChange);
   const still = useReducedMotion();
   return (
     <Tap
       role="switch"
       aria-label={label}
       aria-checked={on}
-      onPress={() => onChange(!on)}
+      onPress={() => setOn(!on)}
       style={styles.target}
     >
       <View style={[styles.track, on && styles.trackOn]}>

@@ -31,6 +31,8 @@ export function reportFailure(error: unknown): void {
 /** Runs what the user asked for, logs it under `event`, and tells them if it failed. */
 export async function attempt(event: string, work: () => Promise<unknown>): Promise<void> {
   try {
+    // Lets the tap's own answer be drawn before the work begins.
+    await new Promise((resolve) => setTimeout(resolve));
     await work();
     logEvent(event);
   } catch (error) {

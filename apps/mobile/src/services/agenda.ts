@@ -1,15 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {
-  createAgenda,
-  describeAlarm,
-  localRoutes,
-  type Agenda,
-  type AgendaSnapshot,
-  type Alarm,
-} from '@route-alarm/core';
+import { createAgenda, localRoutes, type Agenda, type AgendaSnapshot } from '@route-alarm/core';
 import { randomUUID } from 'expo-crypto';
 import { useSyncExternalStore } from 'react';
-import { useClock } from './clock';
+
 import { usesHour12 } from './hourCycle';
 import { askToNotify, scheduler } from './notifications';
 import { logError } from './usageLog';
@@ -33,12 +26,4 @@ export function requestRinging(): void {
   askToNotify()
     .then(() => (agenda.getSnapshot().phone.hindrances.length > 0 ? agenda.refresh() : undefined))
     .catch(logError);
-}
-
-export function useAlarm(alarmId: string): Alarm | undefined {
-  const record = useAgenda(({ records }) => records.alarms.find(({ id }) => id === alarmId));
-  const phone = useAgenda((snapshot) => snapshot.phone);
-  const { now } = useClock();
-  const alarm = record && describeAlarm(record, phone, now);
-  return alarm?.state === 'cancelled' ? undefined : alarm;
 }

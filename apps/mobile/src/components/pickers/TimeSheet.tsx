@@ -6,6 +6,7 @@ import { corner, palette } from '@/theme/tokens';
 import { Button } from '../Button';
 import { readInput } from '../feedback';
 import { Field } from '../Field';
+import { Later } from '../Later';
 import { Sheet } from '../Sheet';
 import { WHEEL_ROW, Wheel } from './Wheel';
 
@@ -52,26 +53,28 @@ export function TimeSheet({ initial, onPick, onClose }: TimeSheetProps): ReactEl
       {/* The field below does the same for screen readers and keyboards. */}
       <View aria-hidden style={styles.wheels}>
         <View style={styles.band} />
-        <Wheel
-          testID="hours"
-          labels={hours}
-          chosen={onWheel}
-          onChoose={(to) => turn(hour - onWheel + to, minute)}
-        />
-        <Wheel
-          testID="minutes"
-          labels={MINUTES}
-          chosen={minute}
-          onChoose={(to) => turn(hour, to)}
-        />
-        {hour12 && (
+        <Later>
           <Wheel
-            testID="halves"
-            labels={HALVES}
-            chosen={hour < 12 ? 0 : 1}
-            onChoose={(to) => turn(onWheel + to * 12, minute)}
+            testID="hours"
+            labels={hours}
+            chosen={onWheel}
+            onChoose={(to) => turn(hour - onWheel + to, minute)}
           />
-        )}
+          <Wheel
+            testID="minutes"
+            labels={MINUTES}
+            chosen={minute}
+            onChoose={(to) => turn(hour, to)}
+          />
+          {hour12 && (
+            <Wheel
+              testID="halves"
+              labels={HALVES}
+              chosen={hour < 12 ? 0 : 1}
+              onChoose={(to) => turn(onWheel + to * 12, minute)}
+            />
+          )}
+        </Later>
       </View>
       <Field
         label="Or type a time"
@@ -91,7 +94,7 @@ export function TimeSheet({ initial, onPick, onClose }: TimeSheetProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  wheels: { flexDirection: 'row', justifyContent: 'center' },
+  wheels: { height: 5 * WHEEL_ROW, flexDirection: 'row', justifyContent: 'center' },
   band: {
     position: 'absolute',
     top: 2 * WHEEL_ROW,

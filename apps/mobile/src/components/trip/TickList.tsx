@@ -10,10 +10,28 @@ import { attempt } from '../feedback';
 import { Icon } from '../Icon';
 import { Tap } from '../Tap';
 import { Txt } from '../Txt';
+import { useEarlyAnswer } from '../useEarlyAnswer';
 
-function tickOff(alarmId: string, position: number, done: boolean): void {
-  Haptics.selectionAsync().catch(logError);
-  void attempt('tick', () => agenda.setTicked(alarmId, position, done));
+interface TickRowProps {
+  alarmId: string;
+  position: number;
+  text: string;
+  ticked: boolean;
+}
+
+function TickRow({ alarmId, position, text, ticked }: TickRowProps): ReactElement {
+  const [done, setDone] = useEarlyAnswer(ticked, (value) => {
+    Haptics.selectionAsync().catch(logError);
+    return attempt('tick', () => agenda.setTicked(alarmId, position, value));
+  });
+  return (
+    <Tap role="checkbox" aria-checked={done} onPress={() => setDone(!done)} style={styles.row}>
+      <Icon name={done ? 'checkmark-circle' : 'ellipse-outline'} size={32} />
+      <Txt variant="title" style={[styles.text, done && styles.done]}>
+        {text}
+      </Txt>
+    </Tap>
+  );
 }
 
 export function TickList({ alarm }: { alarm: Alarm }): ReactElement | null {
@@ -21,23 +39,15 @@ export function TickList({ alarm }: { alarm: Alarm }): ReactElement | null {
   if (checklist.length === 0) return null;
   return (
     <Card title={`Checklist, ${ticked.length} of ${checklist.length} done`} style={styles.card}>
-      {checklist.map((item, position) => {
-        const done = ticked.includes(position);
-        return (
-          <Tap
-            key={position}
-            role="checkbox"
-            aria-checked={done}
-            onPress={() => tickOff(id, position, !done)}
-            style={styles.row}
-          >
-            <Icon name={done ? 'checkmark-circle' : 'ellipse-outline'} size={32} />
-            <Txt variant="title" style={[styles.text, done && styles.done]}>
-              {item}
-            </Txt>
-          </Tap>
-        );
-      })}
+      {checklist.map((text, position) => (
+        <TickRow
+          key={position}
+          alarmId={id}
+          position={position}
+          text={text}
+          ticked={ticked.includes(position)}
+        />
+      ))}
     </Card>
   );
 }

@@ -19,7 +19,7 @@ import { PhoneNotice } from '@/components/ring/PhoneNotice';
 import { Row } from '@/components/Row';
 import { originDetail, placeDetail } from '@/components/trip/labels';
 import { TickList } from '@/components/trip/TickList';
-import { useAlarm } from '@/services/agenda';
+import { useAlarm } from '@/components/useScreenAgenda';
 import { useClock } from '@/services/clock';
 import { AlarmBadges } from '../components/AlarmBadges';
 import { DetailActions } from '../components/DetailActions';

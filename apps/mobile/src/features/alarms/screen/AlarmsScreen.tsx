@@ -7,7 +7,7 @@ import { Page, usePagePadding } from '@/components/Page';
 import { PhoneNotice } from '@/components/ring/PhoneNotice';
 import { startNewAlarm } from '@/components/trip/alarmDraft';
 import { Txt } from '@/components/Txt';
-import { useAgenda } from '@/services/agenda';
+import { useScreenAgenda } from '@/components/useScreenAgenda';
 import { useClock } from '@/services/clock';
 import { space } from '@/theme/tokens';
 import { AlarmRow } from '../components/AlarmRow';
@@ -32,8 +32,7 @@ const lineKey = ({ alarm }: ListLine): string => alarm.id;
 const newAlarm = (): void => startNewAlarm();
 
 export function AlarmsScreen(): ReactElement {
-  const records = useAgenda((snapshot) => snapshot.records);
-  const phone = useAgenda((snapshot) => snapshot.phone);
+  const { records, phone } = useScreenAgenda();
   const { now, today } = useClock();
   const [showPast, setShowPast] = useState(false);
   const padding = usePagePadding();

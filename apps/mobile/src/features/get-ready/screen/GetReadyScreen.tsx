@@ -11,7 +11,7 @@ import { confirmLeaving } from '@/components/ring/confirmLeaving';
 import { PhoneNotice } from '@/components/ring/PhoneNotice';
 import { TickList } from '@/components/trip/TickList';
 import { Txt } from '@/components/Txt';
-import { useAlarm } from '@/services/agenda';
+import { useAlarm } from '@/components/useScreenAgenda';
 import { useClock } from '@/services/clock';
 import { corner, palette, space, tones } from '@/theme/tokens';
 import { countdownFor } from '../model/countdown';

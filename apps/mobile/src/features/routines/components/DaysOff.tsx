@@ -6,6 +6,7 @@ import { Card, Inline } from '@/components/Card';
 import { attempt } from '@/components/feedback';
 import { DateSheet } from '@/components/pickers/DateSheet';
 import { Txt } from '@/components/Txt';
+import { useScreenAgenda } from '@/components/useScreenAgenda';
 import { agenda } from '@/services/agenda';
 import { useClock } from '@/services/clock';
 import { palette } from '@/theme/tokens';
@@ -22,7 +23,7 @@ function DayOff(props: { text: string; action: string; onPress: () => void }): R
 export function DaysOff({ routine }: { routine: RoutineRecord }): ReactElement {
   const { now, today } = useClock();
   const [picking, setPicking] = useState<'skip' | 'pause'>();
-  const { records, phone } = agenda.getSnapshot();
+  const { records, phone } = useScreenAgenda();
   const { skipped, pausedUntil } = routineOutlook(routine, records, phone, now);
   const skip = (date: string, on: boolean): void =>
     void attempt('skip', () => agenda.setSkipped(routine.id, date, on));

@@ -18,18 +18,18 @@ import { Toggle } from '@/components/Toggle';
 import { MODES, showWallTime, wakeLabel } from '@/components/trip/labels';
 import { describeDays } from '@/components/trip/weekdays';
 import { Txt } from '@/components/Txt';
-import { agenda, requestRinging, useAgenda } from '@/services/agenda';
+import { useScreenAgenda } from '@/components/useScreenAgenda';
+import { agenda, requestRinging } from '@/services/agenda';
 import { useClock } from '@/services/clock';
 import { palette, space } from '@/theme/tokens';
 
-function switchRoutine(routineId: string, enabled: boolean): void {
+function switchRoutine(routineId: string, enabled: boolean): Promise<void> {
   if (enabled) requestRinging();
-  void attempt('switch-routine', () => agenda.setRoutineEnabled(routineId, enabled));
+  return attempt('switch-routine', () => agenda.setRoutineEnabled(routineId, enabled));
 }
 
 export function RoutineTile({ routine }: { routine: RoutineRecord }): ReactElement {
-  const records = useAgenda((snapshot) => snapshot.records);
-  const phone = useAgenda((snapshot) => snapshot.phone);
+  const { records, phone } = useScreenAgenda();
   const { now, today, hour12 } = useClock();
   const { id, trip, days, arrivalTime, enabled, travel } = routine;
   const { next, setThrough, skipped, pausedUntil } = routineOutlook(routine, records, phone, now);

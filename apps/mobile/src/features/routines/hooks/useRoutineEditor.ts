@@ -13,6 +13,7 @@ import { readInput, say, useAttempt } from '@/components/feedback';
 import { goBack } from '@/components/Page';
 import { blankDraft, draftOf, type TripDraft } from '@/components/trip/tripDraft';
 import { useStartFromPosition, useTripPreview, type TripPreview } from '@/components/trip/useTrip';
+import { useScreenAgenda } from '@/components/useScreenAgenda';
 import { agenda, requestRinging } from '@/services/agenda';
 import { useClock } from '@/services/clock';
 
@@ -48,6 +49,7 @@ function firstDraft(routine?: RoutineRecord): RoutineDraft {
 
 export function useRoutineEditor(routine?: RoutineRecord): RoutineEditor {
   const { now } = useClock();
+  const { records } = useScreenAgenda();
   const [draft, setDraft] = useState(() => firstDraft(routine));
   const [busy, run] = useAttempt();
   const fillIn = useCallback(
@@ -75,7 +77,7 @@ export function useRoutineEditor(routine?: RoutineRecord): RoutineEditor {
         days,
         enabled: true,
       },
-      agenda.getSnapshot().records,
+      records,
       now,
     );
 

@@ -9,8 +9,8 @@ import { Txt } from '@/components/Txt';
 import { agenda, useAgenda } from '@/services/agenda';
 import { Group } from './Group';
 
-export function changeSettings(changes: Partial<Settings>): void {
-  void attempt('change-settings', () => agenda.updateSettings(changes));
+export function changeSettings(changes: Partial<Settings>): Promise<void> {
+  return attempt('change-settings', () => agenda.updateSettings(changes));
 }
 
 function changeTemplate({ checklist }: { checklist: string[] }): Promise<void> {
