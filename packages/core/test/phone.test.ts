@@ -125,6 +125,18 @@ describe('a failing scheduler', () => {
     await world.launch();
     expect(await phone.armed()).toEqual(before);
   });
+
+  test('arms the rest again when one reminder fails at launch', async () => {
+    const { world, phone } = await commuterWorld();
+    const [first, ...rest] = await phone.armed();
+    await phone.forceStop();
+    const schedule = phone.schedule.bind(phone);
+    phone.schedule = (reminder) =>
+      reminder.fireAt === first.fireAt ? Promise.reject(new Error('busy')) : schedule(reminder);
+    await world.launch();
+    expect(await phone.armed()).toEqual(rest);
+    expect(world.snapshot.phone.fault).toBe('refused');
+  });
 });
 
 describe('the tray', () => {

@@ -46,6 +46,7 @@ export class PhoneQueue {
 
   /** Sets the groups in order, and stops at the first that the phone will not take whole. */
   async arm(groups: Reminder[][], evenIfHeld: boolean): Promise<Outcome> {
+    let overall: Outcome = 'set';
     for (const [position, group] of groups.entries()) {
       for (const reminder of group) {
         if (!this.needsSetting(reminder, evenIfHeld)) continue;
@@ -56,12 +57,16 @@ export class PhoneQueue {
           outcome = await this.add(reminder);
         }
         if (outcome === 'set') continue;
-        const partial = group.some(({ notificationId }) => !this.held.has(notificationId));
-        if (outcome === 'refused' && partial) await this.cancel(group);
-        return outcome;
+        if (outcome === 'denied') return outcome;
+        if (group.some(({ notificationId }) => !this.held.has(notificationId))) {
+          await this.cancel(group);
+          return outcome;
+        }
+        // It is still listed, so this is no lack of room, and the rest must have their turn.
+        overall = outcome;
       }
     }
-    return 'set';
+    return overall;
   }
 
   private needsSetting(reminder: Reminder, evenIfHeld: boolean): boolean {
