@@ -1,5 +1,5 @@
-import type { ComponentRef, ReactElement, Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useEffect, type ComponentRef, type ReactElement, type Ref } from 'react';
+import { AccessibilityInfo, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { corner, palette, size, space, tones, typefaces } from '@/theme/tokens';
 import { Txt } from './Txt';
 
@@ -33,6 +33,11 @@ export function Field({ label, hint, error, compact, ...input }: FieldProps): Re
 
 /** The line under a control: its error, or else its hint. */
 export function Remark({ hint, error }: Pick<FieldProps, 'hint' | 'error'>): ReactElement | null {
+  // On a phone, the alert role alone speaks nothing.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
+
   if (error !== undefined) {
     return (
       <Txt role="alert" variant="label" color={tones.urgent.text}>

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Blank } from './Blank';
 import { Button } from './Button';
+import { showAlarms } from './links';
 import { Page } from './Page';
 
 /** For a link or a history entry that outlived its record. */
@@ -9,7 +9,7 @@ export function Gone({ title }: { title: string }): ReactElement {
   return (
     <Page title={title}>
       <Blank title="Nothing here" text="It was deleted, or it is long over.">
-        <Button label="See my alarms" onPress={() => router.dismissTo('/')} />
+        <Button label="See my alarms" onPress={showAlarms} />
       </Blank>
     </Page>
   );

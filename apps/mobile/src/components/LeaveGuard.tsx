@@ -1,4 +1,4 @@
-import { usePreventRemove } from 'expo-router';
+import { useIsFocused, usePreventRemove } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
@@ -12,7 +12,9 @@ interface LeaveGuardProps {
 /** Asks before its screen closes on unsaved changes. */
 export function LeaveGuard({ unsaved, onDiscard }: LeaveGuardProps): ReactElement | null {
   const [blocked, setBlocked] = useState<{ repeat: () => void }>();
-  usePreventRemove(unsaved, setBlocked);
+  const focused = useIsFocused();
+  // Behind another screen there is nobody to ask, so the changes simply stay.
+  usePreventRemove(unsaved, (removal) => setBlocked(focused ? removal : undefined));
   if (!blocked) return null;
 
   const stay = (): void => setBlocked(undefined);

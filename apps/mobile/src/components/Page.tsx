@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
@@ -6,14 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, space } from '@/theme/tokens';
 import { Backdrop } from './Backdrop';
 import { IconButton } from './Button';
+import { goBack } from './links';
 import { Toast } from './Toast';
 import { Txt } from './Txt';
-
-/** Back, or to the list when this screen was opened directly. */
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
 
 /** The padding of a scrolling page. On a tab it clears the tab bar and the button above it. */
 export function usePagePadding(): ViewStyle {

@@ -1,11 +1,13 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOTION_MS, corner, palette, size, space } from '@/theme/tokens';
 import { IconButton } from './Button';
 import { Inline } from './Card';
+import { Dialog } from './Dialog';
+
 import { Txt } from './Txt';
 
 interface SheetProps {
@@ -20,53 +22,50 @@ interface SheetProps {
 
 const SLIDE = { duration: MOTION_MS };
 
-/** Open while mounted. The modal around it keeps focus inside, and takes Back and Escape. */
 export function Sheet({ title, onClose, dirty, onOpened, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          disabled={dirty}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
-        <GestureHandlerRootView style={styles.column}>
-          <BottomSheet
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            animationConfigs={SLIDE}
-            onChange={onOpened}
-            topInset={insets.top + space.lg}
-            handleComponent={null}
-            backgroundComponent={null}
-            // Dragging belongs to the wheels inside.
-            enableContentPanningGesture={false}
-          >
-            <BottomSheetScrollView style={styles.sheet} keyboardShouldPersistTaps="handled">
-              <View style={[styles.content, { paddingBottom: insets.bottom + space.gutter }]}>
-                <Inline>
-                  <Txt variant="section" heading={1} style={styles.title}>
-                    {title}
-                  </Txt>
-                  <IconButton label="Close" icon="close" onPress={onClose} />
-                </Inline>
-                {children}
-              </View>
-            </BottomSheetScrollView>
-          </BottomSheet>
-        </GestureHandlerRootView>
-      </KeyboardAvoidingView>
-    </Modal>
+    <Dialog title={title} onClose={onClose}>
+      <GestureHandlerRootView>
+        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            disabled={dirty}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+          <View style={styles.column}>
+            <BottomSheet
+              accessible={false}
+              accessibilityRole={null}
+              accessibilityLabel={null}
+              animationConfigs={SLIDE}
+              onChange={onOpened}
+              topInset={insets.top + space.lg}
+              // Otherwise its frame clips, and a browser scrolls that frame to whatever takes focus.
+              detached
+              handleComponent={null}
+              backgroundComponent={null}
+              // Dragging belongs to the wheels inside.
+              enableContentPanningGesture={false}
+            >
+              <BottomSheetScrollView style={styles.sheet} keyboardShouldPersistTaps="handled">
+                <View style={[styles.content, { paddingBottom: insets.bottom + space.gutter }]}>
+                  <Inline>
+                    <Txt variant="section" heading={1} style={styles.title}>
+                      {title}
+                    </Txt>
+                    <IconButton label="Close" icon="close" onPress={onClose} />
+                  </Inline>
+                  {children}
+                </View>
+              </BottomSheetScrollView>
+            </BottomSheet>
+          </View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Dialog>
   );
 }
 

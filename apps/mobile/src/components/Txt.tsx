@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { palette, textStyles } from '@/theme/tokens';
+import { mostScale, palette, textStyles } from '@/theme/tokens';
 
-export interface TxtProps extends TextProps {
+interface TxtProps extends TextProps {
   variant?: keyof typeof textStyles;
   color?: string;
   heading?: 1 | 2;
@@ -12,6 +12,7 @@ export function Txt({ variant = 'body', color, heading, style, ...props }: TxtPr
   return (
     <Text
       {...(heading && { role: 'heading', 'aria-level': heading })}
+      maxFontSizeMultiplier={mostScale[variant]}
       {...props}
       style={[styles.base, styles[variant], color !== undefined && { color }, style]}
     />

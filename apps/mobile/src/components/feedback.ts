@@ -32,7 +32,7 @@ export function reportFailure(error: unknown): void {
 export async function attempt(event: string, work: () => Promise<unknown>): Promise<void> {
   try {
     // Lets the tap's own answer be drawn before the work begins.
-    await new Promise((resolve) => setTimeout(resolve));
+    await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
     await work();
     logEvent(event);
   } catch (error) {

@@ -10,6 +10,7 @@ import { useAgenda } from '@/services/agenda';
 import { mustStayOpen, onReminderTap } from '@/services/notifications';
 import { queryClient } from '@/services/queries';
 import { typefaces } from '@/theme/tokens';
+import './warmScreens';
 import { keepCurrent } from './keepCurrent';
 import { openReminder } from './openReminder';
 import { RingAlert } from './RingAlert';
@@ -26,7 +27,8 @@ void SplashScreen.preventAutoHideAsync();
 function Screens(): ReactElement {
   // Only now is there a navigator for a tap that started the app.
   useEffect(() => onReminderTap((tap) => void openReminder(tap)), []);
-  return <Stack screenOptions={{ headerShown: false }} />;
+  // On iOS 26 a swipe anywhere goes back, which a drag on the slider would set off.
+  return <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />;
 }
 
 export function AppRoot(): ReactElement | null {

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import {
   BottomTabBarHeightCallbackContext,
   Tabs,
@@ -11,13 +12,31 @@ import { Txt } from '@/components/Txt';
 import { cardShadow, corner, palette, size, space } from '@/theme/tokens';
 
 const TABS = [
-  { name: 'index', label: 'Alarms', icon: 'alarm' },
-  { name: 'routines', label: 'Routines', icon: 'calendar' },
-  { name: 'favorites', label: 'Favorites', icon: 'star' },
-  { name: 'settings', label: 'Settings', icon: 'settings' },
+  { name: 'index', href: '/', label: 'Alarms', icon: 'alarm' },
+  { name: 'routines', href: '/routines', label: 'Routines', icon: 'calendar' },
+  { name: 'favorites', href: '/favorites', label: 'Favorites', icon: 'star' },
+  { name: 'settings', href: '/settings', label: 'Settings', icon: 'settings' },
 ] as const;
 
-function FloatingTabs({ state, navigateToTab, insets }: BottomTabBarProps): ReactElement {
+interface TabButtonProps {
+  tab: (typeof TABS)[number];
+  active: boolean;
+}
+
+function TabButton({ tab: { href, label, icon }, active }: TabButtonProps): ReactElement {
+  const color = active ? palette.deepMint : palette.slate;
+  return (
+    <Tap role="tab" aria-selected={active} onPress={() => router.navigate(href)} style={styles.tab}>
+      <Icon name={active ? icon : `${icon}-outline`} color={color} />
+      <Txt variant="tab" color={color} numberOfLines={1}>
+        {label}
+      </Txt>
+      <View style={[styles.pill, active && styles.pillOn]} />
+    </Tap>
+  );
+}
+
+function FloatingTabs({ state, insets }: BottomTabBarProps): ReactElement {
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
     <View
@@ -29,26 +48,13 @@ function FloatingTabs({ state, navigateToTab, insets }: BottomTabBarProps): Reac
       }}
     >
       <View role="tablist" style={styles.bar}>
-        {TABS.map(({ name, label, icon }) => {
-          const route = state.routes.find((other) => other.name === name);
-          const active = route === state.routes[state.index];
-          const color = active ? palette.deepMint : palette.slate;
-          return (
-            <Tap
-              key={name}
-              role="tab"
-              aria-selected={active}
-              onPress={() => route && navigateToTab(route.key)}
-              style={styles.tab}
-            >
-              <Icon name={active ? icon : `${icon}-outline`} color={color} />
-              <Txt variant="label" color={color} numberOfLines={1} adjustsFontSizeToFit>
-                {label}
-              </Txt>
-              <View style={[styles.pill, active && styles.pillOn]} />
-            </Tap>
-          );
-        })}
+        {TABS.map((tab) => (
+          <TabButton
+            key={tab.name}
+            tab={tab}
+            active={tab.name === state.routes[state.index]?.name}
+          />
+        ))}
       </View>
     </View>
   );

@@ -1,6 +1,7 @@
 import { SOUND_CHECK_ID, canMarkLeft, type Alarm } from '@route-alarm/core';
-import { router } from 'expo-router';
+
 import { reportFailure, say } from '@/components/feedback';
+import { openGetReady, showAlarms } from '@/components/links';
 import { confirmLeaving } from '@/components/ring/confirmLeaving';
 import { agenda } from '@/services/agenda';
 import { logEvent } from '@/services/usageLog';
@@ -25,10 +26,10 @@ export async function openReminder({
   // A backup's alarm does not exist until the refresh has made it.
   if (!openAlarm(alarmId)) await refreshed;
   if (!openAlarm(alarmId)) {
-    router.dismissTo('/');
+    showAlarms();
     say('That alarm is over, or was deleted.');
     return;
   }
-  router.navigate({ pathname: '/get-ready/[id]', params: { id: alarmId } });
+  openGetReady(alarmId);
   if (left) await confirmLeaving(alarmId);
 }

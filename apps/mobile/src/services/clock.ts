@@ -2,7 +2,7 @@ import { dateOf, floorToMinute } from '@route-alarm/core';
 import { create } from 'zustand';
 import { usesHour12 } from './hourCycle';
 
-export interface Clock {
+interface Clock {
   /** The start of this minute. Nothing on screen changes faster. */
   now: number;
   today: string;

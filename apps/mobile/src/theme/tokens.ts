@@ -18,7 +18,7 @@ export const palette = {
   scrim: 'rgba(15, 23, 42, 0.4)',
 } as const;
 
-export interface ToneLook {
+interface ToneLook {
   fill: string;
   text: string;
   tint: string;
@@ -56,6 +56,14 @@ export const textStyles = {
   strong: face(typefaces.bold, 15, 22),
   caption: face(typefaces.medium, 13, 18),
   label: face(typefaces.bold, 13, 18),
+  tab: face(typefaces.bold, 12, 16),
   timeLarge: numerals(56),
   time: numerals(34),
 } as const;
+
+/** All text follows the phone's text size, these only so far: a time must not break in two. */
+export const mostScale: Partial<Record<keyof typeof textStyles, number>> = {
+  tab: 1.25,
+  time: 1.3,
+  timeLarge: 1,
+};

@@ -52,7 +52,7 @@ export async function press(name) {
 }
 
 /** Ends the process. The storage and the phone's notifications outlive it. */
-export async function kill() {
+async function kill() {
   await cleanup();
   forgetAgenda();
   clearMessage();

@@ -40,6 +40,20 @@ function expectLeft(alarm) {
   expect([pendingFor(alarm), phone.presented]).toEqual([[], []]);
 }
 
+test('a sheet that is open does not cover Get ready, and is there again after it', async () => {
+  const { alarm, rung } = await wakeUp();
+  await launch();
+  await press(/Arrive/);
+  await press(/Edit$/);
+  await press(/Arrive at/);
+  expect(screen.getByLabelText('Or type a time')).toBeOnTheScreen();
+  await settle(() => phone.tap(rung));
+  expect(path()).toBe(`/get-ready/${alarm.id}`);
+  expect(screen.queryByLabelText('Or type a time', { includeHiddenElements: true })).toBeNull();
+  await press('Back');
+  expect(screen.getByLabelText('Or type a time')).toBeOnTheScreen();
+});
+
 describe('a tap that starts the app', () => {
   it('opens Get ready over the list, and only on that launch', async () => {
     const { alarm, rung } = await wakeUp();

@@ -1,12 +1,13 @@
 import type { Place, Point } from '@route-alarm/core';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { locate } from '@/services/location';
 import { palette, space } from '@/theme/tokens';
 import { Backdrop } from '../Backdrop';
 import { IconButton } from '../Button';
 import { Inline } from '../Card';
+import { Dialog } from '../Dialog';
 import { Row } from '../Row';
 import { Txt } from '../Txt';
 import { PlaceFinder } from './PlaceFinder';
@@ -60,12 +61,7 @@ export function PlaceDialog(props: PlaceDialogProps): ReactElement {
     [onPick, onClose],
   );
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Dialog title={title} onClose={onClose}>
       <Backdrop>
         <View style={[styles.fill, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
           <Inline style={styles.header}>
@@ -86,7 +82,7 @@ export function PlaceDialog(props: PlaceDialogProps): ReactElement {
           </PlaceFinder>
         </View>
       </Backdrop>
-    </Modal>
+    </Dialog>
   );
 }
 

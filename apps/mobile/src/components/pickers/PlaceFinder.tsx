@@ -1,19 +1,11 @@
 import type { Place } from '@route-alarm/core';
-import { placeAsTyped } from '@route-alarm/places';
-import { memo, useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
-import { palette, space } from '@/theme/tokens';
-import { Button } from '../Button';
-import { Divider } from '../Card';
+import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAgenda } from '@/services/agenda';
+import { space } from '@/theme/tokens';
 import { Field } from '../Field';
-import { Notice } from '../Notice';
-import { Row } from '../Row';
-import { Txt } from '../Txt';
-import { PlaceRow } from './PlaceRow';
-import { usePlaceChoices } from './usePlaceChoices';
-
-/** While typing, favorites shrink to one line so that they do not push the results away. */
-const MOST_CHIPS = 10;
+import { Later } from '../Later';
+import { PlaceResults } from './PlaceResults';
 
 interface PlaceFinderProps {
   label: string;
@@ -22,115 +14,34 @@ interface PlaceFinderProps {
   children?: ReactNode;
 }
 
-const FavoriteChips = memo(function FavoriteChips(props: {
-  favorites: Place[];
-  onPick: (place: Place) => void;
-}): ReactElement {
-  return (
-    <ScrollView
-      testID="chips"
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.chips}
-    >
-      {props.favorites.slice(0, MOST_CHIPS).map((place) => (
-        <Button
-          key={place.id}
-          label={place.name}
-          icon="star"
-          kind="soft"
-          onPress={() => props.onPick(place)}
-        />
-      ))}
-    </ScrollView>
-  );
-});
-
 export function PlaceFinder({ label, onPick, children }: PlaceFinderProps): ReactElement {
   const [typed, setTyped] = useState('');
-  const text = typed.trim();
-  const { status, favorites, results, near, error } = usePlaceChoices(text);
-  const browsing = status === 'idle' || status === 'offline';
-  const hasFavorites = favorites.length > 0;
-  const offerAsTyped = status === 'no-match' || (status === 'found' && results[0]?.name !== text);
-
-  const header = (
-    <View style={styles.header}>
-      {status === 'offline' && (
-        <Notice
-          tone="firm"
-          icon="cloud-offline"
-          title="Search needs a connection"
-          text="Your favorites still work."
-        />
-      )}
-      {browsing && children}
-      {browsing && hasFavorites && (
-        <Txt variant="title" heading={2}>
-          Favorites
-        </Txt>
-      )}
-      {!browsing && hasFavorites && <FavoriteChips favorites={favorites} onPick={onPick} />}
-      {status === 'searching' && <Txt color={palette.slate}>Searching…</Txt>}
-      {status === 'no-match' && (
-        <Notice tone="firm" title="No match" text="Try a nearby station, a town or a ZIP code." />
-      )}
-    </View>
-  );
-
+  const text = useDeferredValue(typed.trim());
+  const hasFavorites = useAgenda(({ records }) => records.favorites.length > 0);
   return (
     <>
       <View style={styles.field}>
         <Field
           label={label}
           placeholder="Station, airport, town or address"
-          hint={
-            status === 'idle' ? 'For an exact spot, paste its coordinates or map link.' : undefined
-          }
-          error={error}
           value={typed}
           onChangeText={setTyped}
+          // The keyboard would cover the favorites.
           autoFocus={!hasFavorites}
           autoCorrect={false}
           autoCapitalize="none"
           returnKeyType="search"
         />
       </View>
-      <FlatList
-        data={browsing ? favorites : results}
-        // By position, so that a keystroke rewrites the rows' text and builds no new rows.
-        keyExtractor={(_, position) => `${position}`}
-        renderItem={({ item }) => (
-          <PlaceRow
-            place={item}
-            near={near}
-            onPick={onPick}
-            favorite={favorites.some(({ id }) => id === item.id)}
-          />
-        )}
-        initialNumToRender={8}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-        ItemSeparatorComponent={Divider}
-        ListHeaderComponent={header}
-        ListFooterComponent={
-          offerAsTyped ? (
-            <Row
-              icon="create-outline"
-              value={`Use “${text}” as typed`}
-              detail="You enter your own travel minutes"
-              onPress={() => onPick(placeAsTyped(text))}
-            />
-          ) : undefined
-        }
-      />
+      <Later>
+        <PlaceResults text={text} onPick={onPick}>
+          {children}
+        </PlaceResults>
+      </Later>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { paddingHorizontal: space.gutter, paddingVertical: space.sm },
-  list: { paddingHorizontal: space.gutter, paddingBottom: space.xl },
-  header: { gap: space.md, paddingVertical: space.xs },
-  chips: { gap: space.sm },
+  field: { paddingHorizontal: space.gutter, paddingTop: space.sm, paddingBottom: space.xs },
 });

@@ -6,7 +6,7 @@ import { roughPosition } from '@/services/location';
 import { useOffline } from '@/services/network';
 import { isAnswer, usePlaceResults } from '@/services/queries';
 
-export interface PlaceChoices {
+interface PlaceChoices {
   /** `refused` has its reason in `error`. */
   status: 'idle' | 'searching' | 'found' | 'no-match' | 'refused' | 'offline';
   favorites: Place[];

@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import { LIMITS } from '@route-alarm/core';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette, size } from '@/theme/tokens';
 import { Field } from '../Field';
@@ -17,6 +17,7 @@ interface PrepSliderProps {
 /** The field takes any minute, and stands in for the slider on keyboards and screen readers. */
 export function PrepSlider({ label, text, onChange, onSettle }: PrepSliderProps): ReactElement {
   const { value: minutes = 0, error } = readPrep(text);
+  const dragging = useRef(false);
   return (
     <View>
       <Field
@@ -45,8 +46,16 @@ export function PrepSlider({ label, text, onChange, onSettle }: PrepSliderProps)
         minimumTrackTintColor={palette.mint}
         maximumTrackTintColor={palette.border}
         thumbTintColor={palette.deepMint}
-        onValueChange={(value) => onChange(`${value}`)}
-        onSlidingComplete={onSettle}
+        onSlidingStart={() => (dragging.current = true)}
+        onValueChange={(value) => {
+          onChange(`${value}`);
+          // TalkBack moves the thumb without a drag.
+          if (!dragging.current) onSettle?.(value);
+        }}
+        onSlidingComplete={(value) => {
+          dragging.current = false;
+          onSettle?.(value);
+        }}
       />
     </View>
   );

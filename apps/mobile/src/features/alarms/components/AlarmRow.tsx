@@ -31,6 +31,7 @@ function AlarmRowView({ alarm }: { alarm: Alarm }): ReactElement {
   const swipeable = useRef<SwipeableMethods>(null);
   // With a mouse, letting go of a swipe also counts as a press.
   const swiped = useRef(false);
+  const forgetSwipe = (): boolean => (swiped.current = false);
   const { id, place, mode, wakeAt, arrivalAt } = alarm;
   // Closing matters only if the row is still there, because the delete failed.
   const remove = (): void => void removeAlarm(alarm).then(() => swipeable.current?.close());
@@ -42,15 +43,16 @@ function AlarmRowView({ alarm }: { alarm: Alarm }): ReactElement {
       rightThreshold={SWIPE_TO_DELETE}
       renderRightActions={() => <Bin />}
       onSwipeableOpenStartDrag={() => (swiped.current = true)}
+      onSwipeableClose={forgetSwipe}
       onSwipeableWillOpen={remove}
     >
-      <View style={styles.paper}>
+      <View style={styles.paper} onStartShouldSetResponderCapture={forgetSwipe}>
         <Tap
           testID="alarm-row"
           style={styles.row}
           accessibilityActions={DELETE_ACTION}
           onAccessibilityAction={remove}
-          onPressIn={() => (swiped.current = false)}
+
           onPress={() => {
             if (!swiped.current) router.navigate({ pathname: '/alarm/[id]', params: { id } });
           }}

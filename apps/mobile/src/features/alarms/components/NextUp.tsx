@@ -9,6 +9,7 @@ import {
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
+import { openGetReady } from '@/components/links';
 import { Inline } from '@/components/Card';
 import { Mascot } from '@/components/Mascot';
 import { BigTime } from '@/components/plan/BigTime';
@@ -17,7 +18,6 @@ import { wakeLabel } from '@/components/trip/labels';
 import { Txt } from '@/components/Txt';
 import { useClock } from '@/services/clock';
 import { palette, space, tones } from '@/theme/tokens';
-import { openGetReady } from '../model/alarmActions';
 
 /** The one answer of the Alarms screen: when to wake next or, once up, when to leave. */
 export function NextUp({ alarm }: { alarm: Alarm }): ReactElement {
@@ -46,7 +46,9 @@ export function NextUp({ alarm }: { alarm: Alarm }): ReactElement {
           <RingBadge ring={alarm.ring} />
         </Inline>
       )}
-      {canMarkLeft(alarm, now) && <Button label="Get ready" onPress={() => openGetReady(alarm)} />}
+      {canMarkLeft(alarm, now) && (
+        <Button label="Get ready" onPress={() => openGetReady(alarm.id)} />
+      )}
     </View>
   );
 }

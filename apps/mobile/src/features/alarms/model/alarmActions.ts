@@ -1,12 +1,8 @@
 import { formatDate, isLive, type Alarm } from '@route-alarm/core';
-import { router } from 'expo-router';
+
 import { attempt, say } from '@/components/feedback';
 import { agenda } from '@/services/agenda';
 import { useClock } from '@/services/clock';
-
-export function openGetReady({ id }: Alarm): void {
-  router.navigate({ pathname: '/get-ready/[id]', params: { id } });
-}
 
 export function removeAlarm(alarm: Alarm): Promise<void> {
   const { now, today } = useClock.getState();

@@ -8,6 +8,7 @@ import {
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
+import { openGetReady } from '@/components/links';
 import { Card, Divider } from '@/components/Card';
 import { Gone } from '@/components/Gone';
 import { Later } from '@/components/Later';
@@ -24,7 +25,6 @@ import { useClock } from '@/services/clock';
 import { AlarmBadges } from '../components/AlarmBadges';
 import { DetailActions } from '../components/DetailActions';
 import { RouteMap } from '../components/RouteMap';
-import { openGetReady } from '../model/alarmActions';
 
 const WAITING: Partial<Record<RingStatus, string>> = {
   backup: 'Only its wake-up is set so far',
@@ -43,7 +43,9 @@ export function AlarmDetailScreen(): ReactElement {
     <Page
       title="Alarm"
       foot={
-        canMarkLeft(alarm, now) && <Button label="Get ready" onPress={() => openGetReady(alarm)} />
+        canMarkLeft(alarm, now) && (
+          <Button label="Get ready" onPress={() => openGetReady(alarm.id)} />
+        )
       }
     >
       {ring !== 'over' && <PhoneNotice needed />}
@@ -56,17 +58,22 @@ export function AlarmDetailScreen(): ReactElement {
       )}
       <AlarmBadges alarm={alarm} />
       <PlanSummary plan={plan} travelMinutes={travel.travelMinutes} />
-      <Card rows>
-        <Row
-          icon="navigate-outline"
-          caption="From"
-          value={origin.text ?? 'Saved position'}
-          detail={originDetail(origin)}
-        />
-        <Divider />
-        <Row icon="location-outline" caption="To" value={place.name} detail={placeDetail(place)} />
-      </Card>
       <Later>
+        <Card rows>
+          <Row
+            icon="navigate-outline"
+            caption="From"
+            value={origin.text ?? 'Saved position'}
+            detail={originDetail(origin)}
+          />
+          <Divider />
+          <Row
+            icon="location-outline"
+            caption="To"
+            value={place.name}
+            detail={placeDetail(place)}
+          />
+        </Card>
         <DetailActions alarm={alarm} />
         {hasPoint(origin) && hasPoint(place) && <RouteMap from={origin} to={place} />}
         <Timeline plan={plan} route={travel} trip={trip} />

@@ -5,6 +5,7 @@ import { Blank } from '@/components/Blank';
 import { AddButton, Button } from '@/components/Button';
 import { Page, usePagePadding } from '@/components/Page';
 import { PhoneNotice } from '@/components/ring/PhoneNotice';
+import { PlatformNotice } from '@/components/ring/PlatformNotice';
 import { startNewAlarm } from '@/components/trip/alarmDraft';
 import { Txt } from '@/components/Txt';
 import { useScreenAgenda } from '@/components/useScreenAgenda';
@@ -12,7 +13,7 @@ import { useClock } from '@/services/clock';
 import { space } from '@/theme/tokens';
 import { AlarmRow } from '../components/AlarmRow';
 import { NextUp } from '../components/NextUp';
-import { PlatformNotice } from '../components/PlatformNotice';
+
 import { groupByDay, isPast, type ListLine } from '../model/listLines';
 
 function renderLine({ item: { alarm, heading } }: ListRenderItemInfo<ListLine>): ReactElement {

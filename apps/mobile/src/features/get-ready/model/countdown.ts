@@ -1,6 +1,6 @@
 import { formatClock, formatMinutes, outlookAt, type Alarm, type Tone } from '@route-alarm/core';
 
-export interface Countdown {
+interface Countdown {
   tone: Tone;
   lead: string;
   figure: string;

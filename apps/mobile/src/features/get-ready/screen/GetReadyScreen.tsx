@@ -1,10 +1,11 @@
 import { canMarkLeft } from '@route-alarm/core';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Inline } from '@/components/Card';
 import { Gone } from '@/components/Gone';
+import { showAlarms } from '@/components/links';
 import { Mascot } from '@/components/Mascot';
 import { Page } from '@/components/Page';
 import { confirmLeaving } from '@/components/ring/confirmLeaving';
@@ -31,7 +32,7 @@ export function GetReadyScreen(): ReactElement {
         canMarkLeft(alarm, now) ? (
           <Button label="I’ve left" icon="walk" onPress={() => void confirmLeaving(alarm.id)} />
         ) : (
-          <Button label="See my alarms" onPress={() => router.dismissTo('/')} />
+          <Button label="See my alarms" onPress={showAlarms} />
         )
       }
     >

@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.gutter,
     paddingBottom: space.sm,
   },
-  step: { flexGrow: 1, flexShrink: 1, flexBasis: 90, gap: space.xs },
+  step: { flexGrow: 1, flexShrink: 1, gap: space.xs },
   bar: { height: 4, borderRadius: corner.pill, backgroundColor: palette.border },
   reached: { backgroundColor: palette.mint },
 });

@@ -7,8 +7,9 @@ import {
   type AlarmInput,
   type Plan,
 } from '@route-alarm/core';
-import { router } from 'expo-router';
+
 import { say, useAttempt } from '@/components/feedback';
+import { openGetReady, showAlarms, showConverted } from '@/components/links';
 import { changeAlarmDraft, type AlarmDraft } from '@/components/trip/alarmDraft';
 import { useTripPreview, type TripPreview } from '@/components/trip/useTrip';
 import { agenda, requestRinging } from '@/services/agenda';
@@ -29,9 +30,9 @@ async function saveAlarm(input: AlarmInput): Promise<void> {
   const { now, hour12 } = useClock.getState();
   const { pastWake, pastDeparture } = outlookAt(alarm, alarm.travelMinutes, now);
   changeAlarmDraft({ unsaved: false });
-  router.dismissTo('/');
+  showAlarms();
   if (pastDeparture && canMarkLeft(alarm, now)) {
-    router.navigate({ pathname: '/get-ready/[id]', params: { id: alarm.id } });
+    openGetReady(alarm.id);
   } else if (alarm.ring === 'set' && !pastWake) {
     say(`Alarm set for ${formatClock(alarm.wakeAt, hour12)}.`);
   }
@@ -40,8 +41,7 @@ async function saveAlarm(input: AlarmInput): Promise<void> {
 async function saveRoutine(input: AlarmInput): Promise<void> {
   await agenda.saveAlarmAsRoutine(input);
   changeAlarmDraft({ unsaved: false });
-  router.dismissTo('/routines');
-  say('It now repeats Monday to Friday.');
+  showConverted();
 }
 
 export function useReview(draft: AlarmDraft): Review {

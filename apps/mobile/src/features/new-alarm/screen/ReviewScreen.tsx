@@ -31,12 +31,14 @@ export function ReviewScreen(): ReactElement {
       travelMinutes={route?.travelMinutes}
       destination={draft.place.name}
     />,
-    <TravelCard key="travel" draft={draft} onChange={changeAlarmDraft} preview={preview} />,
+    <Later key="travel">
+      <TravelCard draft={draft} onChange={changeAlarmDraft} preview={preview} />
+    </Later>,
   ];
   const foot = (
     <>
       <Button
-        label={draft.editing ? 'Save changes' : 'Set alarm'}
+        label={busy ? 'Setting…' : draft.editing ? 'Save changes' : 'Set alarm'}
         icon="alarm"
         disabled={busy}
         onPress={setAlarm}

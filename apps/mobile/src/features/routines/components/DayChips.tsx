@@ -4,7 +4,7 @@ import { Remark } from '@/components/Field';
 import { Tap } from '@/components/Tap';
 import { WEEK } from '@/components/trip/weekdays';
 import { Txt } from '@/components/Txt';
-import { corner, palette, size, space } from '@/theme/tokens';
+import { corner, palette, space } from '@/theme/tokens';
 
 interface DayChipsProps {
   days: number[];
@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
   field: { paddingTop: space.md, paddingBottom: space.lg, gap: space.sm },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   chip: {
-    minWidth: size.touch + space.sm - 1,
+    minWidth: 54,
     paddingHorizontal: space.sm,
     alignItems: 'center',
     borderRadius: corner.md,

@@ -3,14 +3,17 @@ import {
   formatDate,
   formatDay,
   routineOutlook,
+  type PhoneState,
+  type Records,
   type RoutineRecord,
 } from '@route-alarm/core';
-import { router } from 'expo-router';
+
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Card, Inline } from '@/components/Card';
 import { attempt } from '@/components/feedback';
+import { openRoutine } from '@/components/links';
 import { BigTime } from '@/components/plan/BigTime';
 import { RingBadge, StaleBadge } from '@/components/ring/RingBadge';
 import { Tap } from '@/components/Tap';
@@ -18,7 +21,7 @@ import { Toggle } from '@/components/Toggle';
 import { MODES, showWallTime, wakeLabel } from '@/components/trip/labels';
 import { describeDays } from '@/components/trip/weekdays';
 import { Txt } from '@/components/Txt';
-import { useScreenAgenda } from '@/components/useScreenAgenda';
+
 import { agenda, requestRinging } from '@/services/agenda';
 import { useClock } from '@/services/clock';
 import { palette, space } from '@/theme/tokens';
@@ -28,18 +31,20 @@ function switchRoutine(routineId: string, enabled: boolean): Promise<void> {
   return attempt('switch-routine', () => agenda.setRoutineEnabled(routineId, enabled));
 }
 
-export function RoutineTile({ routine }: { routine: RoutineRecord }): ReactElement {
-  const { records, phone } = useScreenAgenda();
+interface RoutineTileProps {
+  routine: RoutineRecord;
+  records: Records;
+  phone: PhoneState;
+}
+
+export function RoutineTile({ routine, records, phone }: RoutineTileProps): ReactElement {
   const { now, today, hour12 } = useClock();
   const { id, trip, days, arrivalTime, enabled, travel } = routine;
   const { next, setThrough, skipped, pausedUntil } = routineOutlook(routine, records, phone, now);
 
   return (
     <Card testID="routine">
-      <Tap
-        style={styles.body}
-        onPress={() => router.navigate({ pathname: '/routine/[id]', params: { id } })}
-      >
+      <Tap style={styles.body} onPress={() => openRoutine(id)}>
         <View style={styles.title}>
           <Txt variant="title">{trip.place.name}</Txt>
           <Txt color={palette.slate}>

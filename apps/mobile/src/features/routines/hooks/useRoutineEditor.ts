@@ -10,7 +10,7 @@ import {
 } from '@route-alarm/core';
 import { useCallback, useState } from 'react';
 import { readInput, say, useAttempt } from '@/components/feedback';
-import { goBack } from '@/components/Page';
+import { goBack } from '@/components/links';
 import { blankDraft, draftOf, type TripDraft } from '@/components/trip/tripDraft';
 import { useStartFromPosition, useTripPreview, type TripPreview } from '@/components/trip/useTrip';
 import { useScreenAgenda } from '@/components/useScreenAgenda';

@@ -1,29 +1,23 @@
-import type { RoutineRecord } from '@route-alarm/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Blank } from '@/components/Blank';
 import { AddButton, Button } from '@/components/Button';
+import { openRoutine } from '@/components/links';
 import { Page, usePagePadding } from '@/components/Page';
 import { PhoneNotice } from '@/components/ring/PhoneNotice';
+import { PlatformNotice } from '@/components/ring/PlatformNotice';
 import { Txt } from '@/components/Txt';
-import { useAgenda } from '@/services/agenda';
+import { useScreenAgenda } from '@/components/useScreenAgenda';
 import { palette, space } from '@/theme/tokens';
 import { RoutineTile } from '../components/RoutineTile';
 
-const newRoutine = (): void => router.navigate('/routine/new');
-
-function renderRoutine({ item }: { item: RoutineRecord }): ReactElement {
-  return (
-    <View style={styles.item}>
-      <RoutineTile routine={item} />
-    </View>
-  );
-}
+const newRoutine = (): void => openRoutine();
 
 export function RoutinesScreen(): ReactElement {
-  const routines = useAgenda(({ records }) => records.routines);
+  const { records, phone } = useScreenAgenda();
+  const { routines } = records;
   const padding = usePagePadding();
+  const running = routines.some(({ enabled }) => enabled);
   const some = routines.length > 0;
 
   return (
@@ -34,18 +28,21 @@ export function RoutinesScreen(): ReactElement {
     >
       <FlatList
         data={routines}
-        renderItem={renderRoutine}
+        renderItem={({ item }) => (
+          <View style={styles.item}>
+            <RoutineTile routine={item} records={records} phone={phone} />
+          </View>
+        )}
         initialNumToRender={3}
         maxToRenderPerBatch={2}
         windowSize={3}
         contentContainerStyle={padding}
         ListHeaderComponent={
           <View style={styles.header}>
-            <PhoneNotice needed={routines.some(({ enabled }) => enabled)} />
+            <PhoneNotice needed={running} />
+            {running && <PlatformNotice />}
             {some ? (
-              <Txt color={palette.slate}>
-                Each time you open the app, they are set further ahead.
-              </Txt>
+              <Txt color={palette.slate}>Opening the app sets them further ahead.</Txt>
             ) : (
               <Blank
                 title="No routines yet"

@@ -1,4 +1,4 @@
-import { unlockAudio } from './speaker';
+import { openAudio, unlockAudio } from './speaker';
 
 /** Of several open tabs, only the one that holds this lock rings. */
 const LOCK = 'route-alarm/ringing-tab';
@@ -34,5 +34,6 @@ export function standForRingingTab(onChosen: () => void): void {
   }
 
   request(false);
+  setTimeout(openAudio, 500);
   window.addEventListener('click', takeOver, { capture: true });
 }

@@ -4,11 +4,16 @@ import type { Sound } from '../sounds';
 let context: AudioContext | undefined;
 let playing: AudioBufferSourceNode | undefined;
 
+/** Opening the sound device is slow, so it is done before the first tap needs it. */
+export function openAudio(): AudioContext {
+  return (context ??= new AudioContext());
+}
+
 /** A browser keeps a page silent until this has been called inside a tap. */
 export function unlockAudio(): AudioContext {
-  context ??= new AudioContext();
-  void context.resume();
-  return context;
+  const audio = openAudio();
+  void audio.resume();
+  return audio;
 }
 
 export function hush(): void {

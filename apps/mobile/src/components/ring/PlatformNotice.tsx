@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { Button } from '@/components/Button';
-import { attempt } from '@/components/feedback';
-import { Notice } from '@/components/Notice';
+
 import { agenda, useAgenda } from '@/services/agenda';
 import { mustStayOpen } from '@/services/notifications';
+import { Button } from '../Button';
+import { attempt } from '../feedback';
+import { Notice } from '../Notice';
 
 /** What the app can neither see nor mend, so the user has to know it. */
 export function PlatformNotice(): ReactElement | null {
