@@ -62,8 +62,9 @@ test('acceptance 6: Convert to routine selects Mon–Fri and makes the coming we
   await app.id('alarm-row').click();
   await app.tap('Convert to routine');
   await expect(app.id('routine')).toContainText('Mon–Fri');
-  const wakeUps = (await app.pendingTimes()).filter((time) => time.endsWith('07:28'));
-  expect(wakeUps).toEqual(['Wed', 'Thu', 'Fri', 'Mon', 'Tue'].map((day) => `${day} 07:28`));
+  expect(await app.pendingTimes(1)).toEqual(
+    ['Wed', 'Thu', 'Fri', 'Mon', 'Tue'].map((day) => `${day} 07:28`),
+  );
   await app.id('routine').getByRole('button').click();
   await expect(page.getByRole('checkbox', { checked: true })).toHaveText([
     'Mon',

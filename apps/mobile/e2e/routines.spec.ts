@@ -10,11 +10,7 @@ async function newRoutine(app: App, time: string, toggledDays: string[] = []) {
 }
 
 const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday'];
-const wakeUps = async (app: App) => {
-  const [pending, times] = [await app.pending(), await app.pendingTimes()];
-  const whole = pending.filter(({ backup }) => !backup);
-  return times.filter((_, position) => whole[position].index === 1);
-};
+const wakeUps = (app: App) => app.pendingTimes(1);
 
 test('the editor previews the next wake-up and refuses no days', async ({ app }) => {
   await app.open();

@@ -3,7 +3,7 @@ import { test as base, expect, type Page } from '@playwright/test';
 /** 8 km due south of the start: one transfer by transit. */
 export const EIGHT_KM_AWAY = '51.67855, -0.3275';
 /** The evening before Wednesday 6 January. London is on UTC in winter. */
-export const TUESDAY_EVENING = '2027-01-05T20:00Z';
+const TUESDAY_EVENING = '2027-01-05T20:00Z';
 
 /** Drives the app as its user does, and reads what the browser's scheduler holds. */
 export class App {
@@ -117,8 +117,8 @@ export class App {
       .sort((a, b) => a.fireAt - b.fireAt);
   }
 
-  /** As "Wed 07:28", without backups. */
-  async pendingTimes() {
+  /** As "Wed 07:28", without backups: all reminders, or those of one index. */
+  async pendingTimes(only?: number) {
     const format = new Intl.DateTimeFormat('en-GB', {
       weekday: 'short',
       hour: '2-digit',
@@ -126,7 +126,7 @@ export class App {
       timeZone: 'Europe/London',
     });
     return (await this.pending())
-      .filter(({ backup }) => !backup)
+      .filter(({ backup, index }) => !backup && index === (only ?? index))
       .map(({ fireAt }) => format.format(fireAt));
   }
 

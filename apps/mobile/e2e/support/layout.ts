@@ -18,14 +18,18 @@ export async function settle(page: Page, toEnd = false) {
   return scrolls;
 }
 
-/** Doubles text and nothing else, as a phone's largest text setting does. */
+/** Doubles text and nothing else, as a phone does. A browser knows no limit per text, so those go by size. */
 export async function doubleText(page: Page) {
   await page.addInitScript(() => {
+    const limits = {
+      'font-size': { 12: 1.25, 28: 1, 34: 1.3, 42: 1, 56: 1 },
+      'line-height': { 16: 1.25, 40: 1.3, 44: 1, 62: 1 },
+    };
     const { insertRule } = CSSStyleSheet.prototype;
     CSSStyleSheet.prototype.insertRule = function (rule, index) {
       const doubled = rule.replace(
         /(font-size|line-height):\s*(\d+)px/g,
-        (_, name, px) => `${name}:${px * 2}px`,
+        (_, name, px) => `${name}:${px * (limits[name][px] ?? 2)}px`,
       );
       return insertRule.call(this, doubled, index);
     };

@@ -63,6 +63,7 @@ export const TOURS: Record<string, (app: App, visit: Visit) => Promise<void>> = 
     await app.tap(/as typed/);
     await visit('favorites');
     await app.tap(/^Rename London/);
+    await expect(app.field('Name')).toBeFocused();
     await app.field('Name').fill(LONG_NAME);
     await app.tap('Save');
     await visit('rename-error');
