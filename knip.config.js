@@ -1,0 +1,16 @@
+module.exports = {
+  workspaces: {
+    'apps/mobile': {
+      entry: ['app/**/*.tsx', 'scripts/*.ts', 'src/**/*.web.{ts,tsx}', 'e2e/*.ts', 'test/fakes/*'],
+      ignoreDependencies: [
+        // Used where knip does not look: Playwright's server command and the font script.
+        'serve',
+        'subset-font',
+        // knip assumes these of every Expo app.
+        'expo-system-ui',
+        'expo-updates',
+      ],
+    },
+    'packages/places': { entry: ['scripts/*.ts'] },
+  },
+};
