@@ -43,7 +43,7 @@ export default ({ config }: ConfigContext): ExpoConfig => ({
     ],
   },
   web: { output: 'single', favicon: './assets/images/favicon.png' },
-    experiments: { reactCompiler: true },
+  experiments: { reactCompiler: true },
   plugins: [
     // Routes split into chunks could not open in a browser that has gone offline.
     ['expo-router', { asyncRoutes: false }],
