@@ -47,7 +47,8 @@ test('acceptance 5: “I’ve left” cancels the remaining reminders', async ({
   await app.tap('Dismiss');
   await expect(app.id('alarm-row')).toContainText('Active');
   expect(await app.pending()).toHaveLength(4);
-  await app.tap('Get ready', 'I’ve left', 'See my alarms');
+  await app.tap('Get ready');
+  await app.leave();
   await expect(app.id('alarm-row')).toContainText('Departed');
   expect(await app.pending()).toEqual([]);
 });
@@ -153,7 +154,7 @@ test('acceptance 12: the next day’s checklist starts unticked', async ({ app, 
   await page.getByRole('checkbox', { name: 'Keys' }).click();
   await page.getByRole('checkbox', { name: 'Pills' }).click();
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(2);
-  await app.tap('I’ve left', 'See my alarms');
+  await app.leave();
   await app.jumpTo('2027-01-07T07:28Z');
   await app.tap('Open Get ready');
   await expect(page.getByRole('checkbox', { checked: false })).toHaveCount(3);

@@ -95,7 +95,7 @@ test('a fortnight: work, a night shift, a one-off, a day off and a late morning'
       await app.tap('Dismiss');
       await expect(page.getByRole('timer')).toContainText('12 min late');
     }
-    await app.tap('I’ve left', 'See my alarms');
+    await app.leave();
   }
   await expect(app.id('next-up')).toContainText('Tomorrow, Wed 20 Jan');
 });

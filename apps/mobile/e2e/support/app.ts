@@ -88,6 +88,12 @@ export class App {
     await expect(this.page.getByRole('tablist')).toBeVisible();
   }
 
+  /** The screen answers before the command has run, so this waits for the list to agree. */
+  async leave() {
+    await this.tap('I’ve left', 'See my alarms');
+    await expect(this.button('Get ready')).toBeHidden();
+  }
+
   async addFavorite(typed: string, result: RegExp) {
     await this.tab('Favorites');
     await this.tap('Add favorite');

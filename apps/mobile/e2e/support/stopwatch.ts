@@ -1,20 +1,14 @@
 import type { Locator, Page } from '@playwright/test';
 
-/** What shows that a tap has been answered: a visible element, and text in it. */
+/** What shows a tap's result: a visible element, and text in it. */
 export type Sign = [selector: string, text?: string];
 
-/** Runs in the page. `untilShown` resolves once the first frame with a sign has been drawn. */
+/** Runs in the page. Both functions resolve to the time at which a frame has been drawn. */
 export function installStopwatch() {
-  window.untilShown = ([selector, text = '']: Sign) =>
+  window.firstFrameWith = (holds: () => boolean) =>
     new Promise((resolve) => {
       const look = () => {
-        const shown = [...document.querySelectorAll(selector)].some(
-          (element) =>
-            element.textContent.includes(text) &&
-            !element.closest('[aria-hidden="true"] main') &&
-            element.checkVisibility(),
-        );
-        if (!shown) return requestAnimationFrame(look);
+        if (!holds()) return requestAnimationFrame(look);
         // A message posted from a frame callback arrives once that frame is drawn.
         const { port1, port2 } = new MessageChannel();
         port1.onmessage = () => resolve(performance.now());
@@ -22,24 +16,37 @@ export function installStopwatch() {
       };
       requestAnimationFrame(look);
     });
+  window.untilShown = ([selector, text = '']: Sign) =>
+    window.firstFrameWith(() =>
+      [...document.querySelectorAll(selector)].some(
+        (element) =>
+          element.textContent.includes(text) &&
+          !element.closest('[aria-hidden="true"] main') &&
+          element.checkVisibility(),
+      ),
+    );
   window.launched = window.untilShown(['[data-testid="alarm-row"]']);
 }
 
-export async function timeTap(page: Page, target: Locator, signs: Sign[]): Promise<number[]> {
+/** From touching to the pressed look, which a slider lacks, and from lifting to the result. */
+export async function timeTap(page: Page, target: Locator, sign: Sign) {
   await target.hover();
   // About as long as a person takes to find the next control.
   await page.waitForTimeout(1200);
-  await page.evaluate((awaited) => {
-    window.answered = new Promise((resolve) => {
-      const start = ({ timeStamp }) =>
-        resolve(
-          Promise.all(awaited.map(async (sign) => (await window.untilShown(sign)) - timeStamp)),
-        );
-      addEventListener('pointerup', start, { once: true, capture: true });
-    });
-  }, signs);
+  await target.evaluate((element, awaited) => {
+    const timed = (type: string, until: () => Promise<number>) =>
+      new Promise((resolve) => {
+        const start = async ({ timeStamp }) => resolve((await until()) - timeStamp);
+        addEventListener(type, start, { once: true, capture: true });
+      });
+    const dimmed = () => Number(getComputedStyle(element).opacity) < 1;
+    window.pressed =
+      element.role === 'slider' ? NaN : timed('pointerdown', () => window.firstFrameWith(dimmed));
+    window.result = timed('pointerup', () => window.untilShown(awaited));
+  }, sign);
   await page.mouse.down();
-  await page.waitForTimeout(80);
+  const pressed = await page.evaluate(() => window.pressed);
+  await page.waitForTimeout(50);
   await page.mouse.up();
-  return page.evaluate(() => window.answered);
+  return [pressed, await page.evaluate(() => window.result)];
 }

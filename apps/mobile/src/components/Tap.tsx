@@ -14,12 +14,16 @@ interface TapProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
 }
 
+/** react-native-web's own prop: by default it holds the pressed look back for 50 ms. */
+const AT_ONCE = { delayPressIn: 0 };
+
 /** Anything that can be tapped: large enough for a thumb, and it shows the press. */
 export function Tap({ style, role = 'button', ...props }: TapProps): ReactElement {
   const still = useReducedMotion();
   return (
     <Pressable
       role={role}
+      {...AT_ONCE}
       // A browser presses only buttons with Space, and people expect it of switches and ticks too.
       onKeyDown={(event) => {
         if (role === 'button' || event.nativeEvent.key !== ' ') return;

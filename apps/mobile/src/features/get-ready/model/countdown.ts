@@ -7,12 +7,12 @@ interface Countdown {
   detail: string;
 }
 
-export function countdownFor(alarm: Alarm, now: number, hour12: boolean): Countdown {
+export function countdownFor(alarm: Alarm, left: boolean, now: number, hour12: boolean): Countdown {
   const { tone, minutesToLeave, arrivalIfLeavingNow } = outlookAt(alarm, alarm.travelMinutes, now);
   const clock = (instant: number): string => formatClock(instant, hour12);
   const due = `${alarm.place.name} by ${clock(alarm.arrivalAt)}`;
 
-  if (alarm.state === 'departed') {
+  if (left) {
     return { tone: 'gentle', lead: 'No more reminders', figure: 'On your way', detail: due };
   }
   if (minutesToLeave > 0) {

@@ -12,25 +12,28 @@ import { confirmLeaving } from '@/components/ring/confirmLeaving';
 import { PhoneNotice } from '@/components/ring/PhoneNotice';
 import { TickList } from '@/components/trip/TickList';
 import { Txt } from '@/components/Txt';
+import { useEarlyAnswer } from '@/components/useEarlyAnswer';
 import { useAlarm } from '@/components/useScreenAgenda';
 import { useClock } from '@/services/clock';
 import { corner, palette, space, tones } from '@/theme/tokens';
 import { countdownFor } from '../model/countdown';
 
 export function GetReadyScreen(): ReactElement {
-  const alarm = useAlarm(useLocalSearchParams<{ id: string }>().id);
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const alarm = useAlarm(id);
+  const [left, setLeft] = useEarlyAnswer(alarm?.state === 'departed', () => confirmLeaving(id));
   const { now, hour12 } = useClock();
   if (!alarm) return <Gone title="Get ready" />;
 
-  const { tone, lead, figure, detail } = countdownFor(alarm, now, hour12);
+  const { tone, lead, figure, detail } = countdownFor(alarm, left, now, hour12);
   const backgroundColor = tones[tone].fill;
   return (
     <Page
       title="Get ready"
       headerColor={backgroundColor}
       foot={
-        canMarkLeft(alarm, now) ? (
-          <Button label="I’ve left" icon="walk" onPress={() => void confirmLeaving(alarm.id)} />
+        !left && canMarkLeft(alarm, now) ? (
+          <Button label="I’ve left" icon="walk" onPress={() => setLeft(true)} />
         ) : (
           <Button label="See my alarms" onPress={showAlarms} />
         )
