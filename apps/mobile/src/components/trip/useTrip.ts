@@ -25,6 +25,12 @@ export function useTripPreview(draft: TripDraft): TripPreview {
   };
 }
 
+/** The trip to save, or a refusal that says what is in the way. */
+export function savableTrip({ trip, obstacle }: TripPreview): Trip {
+  if (!trip || obstacle) throw new Refusal('invalid', obstacle ?? '');
+  return trip;
+}
+
 /** Fills in a new trip's start from the phone's position, unless the user picks one first. */
 export function useStartFromPosition({ draft, onChange }: DraftProps): void {
   const locating = draft.position === 'locating';

@@ -1,5 +1,4 @@
 import {
-  Refusal,
   canMarkLeft,
   formatClock,
   outlookAt,
@@ -11,7 +10,7 @@ import {
 import { say, useAttempt } from '@/components/feedback';
 import { openGetReady, showAlarms, showConverted } from '@/components/links';
 import { changeAlarmDraft, type AlarmDraft } from '@/components/trip/alarmDraft';
-import { useTripPreview, type TripPreview } from '@/components/trip/useTrip';
+import { savableTrip, useTripPreview, type TripPreview } from '@/components/trip/useTrip';
 import { agenda, requestRinging } from '@/services/agenda';
 import { useClock } from '@/services/clock';
 import { useArrival } from './useArrival';
@@ -48,13 +47,13 @@ export function useReview(draft: AlarmDraft): Review {
   const preview = useTripPreview(draft);
   const { arrivalAt, refusal } = useArrival(draft);
   const [busy, run] = useAttempt();
-  const { trip, route, obstacle } = preview;
+  const { trip, route } = preview;
 
   const submit = (event: string, save: (input: AlarmInput) => Promise<void>): void =>
     run(event, async () => {
-      if (!trip || obstacle) throw new Refusal('invalid', obstacle ?? '');
+      const checked = savableTrip(preview);
       requestRinging();
-      await save({ ...trip, id: draft.editing?.id, arrivalAt });
+      await save({ ...checked, id: draft.editing?.id, arrivalAt });
     });
 
   return {

@@ -1,5 +1,4 @@
 import {
-  Refusal,
   WORKING_DAYS,
   accept,
   daysSchema,
@@ -12,7 +11,12 @@ import { useCallback, useState } from 'react';
 import { readInput, say, useAttempt } from '@/components/feedback';
 import { goBack } from '@/components/links';
 import { blankDraft, draftOf, type TripDraft } from '@/components/trip/tripDraft';
-import { useStartFromPosition, useTripPreview, type TripPreview } from '@/components/trip/useTrip';
+import {
+  savableTrip,
+  useStartFromPosition,
+  useTripPreview,
+  type TripPreview,
+} from '@/components/trip/useTrip';
 import { useScreenAgenda } from '@/components/useScreenAgenda';
 import { agenda, requestRinging } from '@/services/agenda';
 import { useClock } from '@/services/clock';
@@ -63,7 +67,7 @@ export function useRoutineEditor(routine?: RoutineRecord): RoutineEditor {
   useStartFromPosition({ draft, onChange: fillIn });
 
   const preview = useTripPreview(draft);
-  const { trip, route, obstacle } = preview;
+  const { trip, route } = preview;
   const { arrivalTime, days, enabled } = draft;
   const nextTrip =
     trip &&
@@ -97,9 +101,9 @@ export function useRoutineEditor(routine?: RoutineRecord): RoutineEditor {
     busy,
     save: () =>
       run('save-routine', async () => {
-        if (!trip || obstacle) throw new Refusal('invalid', obstacle ?? '');
+        const checked = savableTrip(preview);
         if (enabled) requestRinging();
-        await agenda.saveRoutine({ ...trip, id: routine?.id, arrivalTime, days, enabled });
+        await agenda.saveRoutine({ ...checked, id: routine?.id, arrivalTime, days, enabled });
         close();
       }),
     remove: (routineId) =>
