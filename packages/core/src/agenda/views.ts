@@ -64,14 +64,23 @@ export function listAlarms({ alarms }: Records, phone: PhoneState, now: number):
     .sort((a, b) => a.wakeAt - b.wakeAt);
 }
 
-export interface RoutineOutlook {
+export interface DaysOffAhead {
+  skipped: string[];
+  pausedUntil?: string;
+}
+
+export function daysOffAhead(routine: RoutineRecord, today: string): DaysOffAhead {
+  return {
+    skipped: routine.skipped.filter((date) => date >= today),
+    pausedUntil: (routine.pausedUntil ?? '') > today ? routine.pausedUntil : undefined,
+  };
+}
+
+export interface RoutineOutlook extends DaysOffAhead {
   /** Its next trip, also when that lies beyond the seven days of instances. */
   next?: Alarm;
   /** The last date up to which every one of its wake-ups is on the phone. */
   setThrough?: string;
-  /** The days off that still lie ahead. */
-  skipped: string[];
-  pausedUntil?: string;
 }
 
 /** The routine's trips that have yet to leave, for eight weeks from today or its pause's end. */
@@ -84,7 +93,7 @@ function* tripsAhead(
     alarms.filter(({ instance }) => instance?.routineId === routine.id),
   );
   const today = dateOf(now);
-  const first = routine.pausedUntil && routine.pausedUntil > today ? routine.pausedUntil : today;
+  const first = daysOffAhead(routine, today).pausedUntil ?? today;
   for (const date of datesAhead(first, 0, BACKUP_DAYS)) {
     if (!runsOn(routine, date)) continue;
     const trip = existing.get(instanceId(routine.id, date)) ?? instanceOf(routine, date);
@@ -98,11 +107,7 @@ export function routineOutlook(
   phone: PhoneState,
   now: number,
 ): RoutineOutlook {
-  const today = dateOf(now);
-  const outlook: RoutineOutlook = {
-    skipped: routine.skipped.filter((date) => date >= today),
-    pausedUntil: (routine.pausedUntil ?? '') > today ? routine.pausedUntil : undefined,
-  };
+  const outlook: RoutineOutlook = daysOffAhead(routine, dateOf(now));
   for (const trip of tripsAhead(routine, alarms, now)) {
     outlook.next ??= describeAlarm(trip, phone, now);
     const ring = ringStatus(trip, phone, now);

@@ -1,4 +1,4 @@
-import { formatDate, routineOutlook, weekdayOf, type RoutineRecord } from '@route-alarm/core';
+import { daysOffAhead, formatDate, weekdayOf, type RoutineRecord } from '@route-alarm/core';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
@@ -6,7 +6,6 @@ import { Card, Inline } from '@/components/Card';
 import { attempt } from '@/components/feedback';
 import { DateSheet } from '@/components/pickers/DateSheet';
 import { Txt } from '@/components/Txt';
-import { useScreenAgenda } from '@/components/useScreenAgenda';
 import { agenda } from '@/services/agenda';
 import { useClock } from '@/services/clock';
 import { palette } from '@/theme/tokens';
@@ -21,10 +20,9 @@ function DayOff(props: { text: string; action: string; onPress: () => void }): R
 }
 
 export function DaysOff({ routine }: { routine: RoutineRecord }): ReactElement {
-  const { now, today } = useClock();
+  const { today } = useClock();
   const [picking, setPicking] = useState<'skip' | 'pause'>();
-  const { records, phone } = useScreenAgenda();
-  const { skipped, pausedUntil } = routineOutlook(routine, records, phone, now);
+  const { skipped, pausedUntil } = daysOffAhead(routine, today);
   const skip = (date: string, on: boolean): void =>
     void attempt('skip', () => agenda.setSkipped(routine.id, date, on));
   const pause = (date?: string): void =>
