@@ -19,6 +19,7 @@ export { startsAsleep } from './plan/wording';
 export { WORKING_DAYS } from './routines/days';
 export { lacksPermission, type PhoneState } from './schedule/matchPhone';
 export * from './schedule/scheduler';
+export { MOST_PENDING } from './schedule/wanted';
 export { checklistSchema, daysSchema, labelSchema, ownMinutesSchema } from './store/inputs';
 export type { Settings, Trip, TripInput } from './store/inputs';
 export * from './store/limits';

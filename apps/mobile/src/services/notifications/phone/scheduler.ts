@@ -1,12 +1,14 @@
-import { PERMISSION_DENIED, type Reminder, type ReminderScheduler } from '@route-alarm/core';
+import {
+  MOST_PENDING,
+  PERMISSION_DENIED,
+  type Reminder,
+  type ReminderScheduler,
+} from '@route-alarm/core';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { hindrances, permissionHindrance } from './access';
 import { remindersIn, requestFor } from './request';
 import { setUpOnce } from './setUp';
-
-/** Past this many, iOS silently drops some, maybe the soonest. */
-const IOS_PENDING_CAP = 64;
 
 /** Saves listing before each `schedule`. It still holds what has rung since, so it errs high. */
 let pendingIds: Set<string> | undefined;
@@ -18,7 +20,7 @@ async function listPending(): Promise<Reminder[]> {
 }
 
 function surelyFits(id: string): boolean {
-  return pendingIds !== undefined && (pendingIds.size < IOS_PENDING_CAP || pendingIds.has(id));
+  return pendingIds !== undefined && (pendingIds.size < MOST_PENDING || pendingIds.has(id));
 }
 
 async function schedule(reminder: Reminder): Promise<void> {
