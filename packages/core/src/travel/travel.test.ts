@@ -1,3 +1,4 @@
+import { fixedRoutes } from '../testing';
 import { defaultLabel } from './favorites';
 import { measureJourney } from './journey';
 import { localRoutes } from './localRoutes';
@@ -31,6 +32,14 @@ test.each([
   ['drive', 1001],
 ])('there is no %s route of %p km', async (mode, km) => {
   await expect(localRoutes.route(start, north(km), mode)).rejects.toThrow(/No .* route/);
+});
+
+test('the fixed table answers by origin, destination and mode, and rejects the rest', async () => {
+  const route = { travelMinutes: 40, transfers: 1, distanceKm: 8 };
+  const routes = fixedRoutes([{ origin: start, destination: north(8), mode: 'transit', ...route }]);
+  expect(await routes.route(start, north(8), 'transit')).toEqual(route);
+  await expect(routes.route(start, north(8), 'walk')).rejects.toThrow('no route');
+  await expect(routes.route(north(8), start, 'transit')).rejects.toThrow('no route');
 });
 
 describe('own travel minutes', () => {
