@@ -2,13 +2,13 @@ import { PERMISSION_DENIED, type ReminderScheduler } from '@route-alarm/core';
 import { hindrances } from './access';
 import { addPending, readPending, removePending } from './pending';
 import { clearDelivered } from './ring';
-import { watchPending } from './watch';
+import { watchPending, watchPendingSoon } from './watch';
 
 export const scheduler: Required<ReminderScheduler> = {
   async schedule(reminder) {
     if ((await hindrances()).length > 0) throw new Error(PERMISSION_DENIED);
     addPending(reminder);
-    watchPending();
+    watchPendingSoon();
   },
 
   async cancel(notificationId) {

@@ -48,6 +48,12 @@ export function watchPending(): void {
   ringWhatIsDue();
 }
 
+/** One look at the list after a whole run of changes. */
+export function watchPendingSoon(): void {
+  clearTimeout(timer);
+  timer = setTimeout(watchPending);
+}
+
 export function onReminderRing(listener: RingListener): () => void {
   watchPending();
   return addRingListener(listener);
