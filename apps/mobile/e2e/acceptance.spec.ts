@@ -13,7 +13,7 @@ test('acceptance 2: the worked trip leaves at 08:08 and wakes at 07:38', async (
   await expect(app.id('wake-time')).toHaveText('07:38');
   await expect(app.id('travel')).toContainText('8.0 km');
   await expect(app.id('buffer')).toHaveText(
-    /12 min.*Base margin: \+5.*Rush hour.*\+4.*1 transfer: \+3/,
+    /12 min.*Base margin: \+5.*Rush hour.*\+4.*1 transfer: \+3/s,
   );
   await expect(app.id('dropped-2')).toContainText('merged into reminder 3');
 });

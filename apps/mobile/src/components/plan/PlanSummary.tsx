@@ -15,6 +15,28 @@ interface PlanSummaryProps {
   destination?: string;
 }
 
+function Moment({ name, at }: { name: string; at?: number }): ReactElement {
+  return (
+    <View style={styles.half}>
+      <Txt variant="label" color={palette.slate}>
+        {name}
+      </Txt>
+      <BigTime testID={`${name.toLowerCase()}-time`} at={at} />
+    </View>
+  );
+}
+
+function Share(props: { name: string; color: string; length: string }): ReactElement {
+  return (
+    <View style={[styles.share, { borderLeftColor: props.color }]}>
+      <Txt variant="caption" color={palette.slate}>
+        {props.name}
+      </Txt>
+      <Txt variant="label">{props.length}</Txt>
+    </View>
+  );
+}
+
 /** Wake, leave and arrive in large type, over a bar of where the time goes. */
 export function PlanSummary({
   plan,
@@ -44,17 +66,8 @@ export function PlanSummary({
         )}
       </View>
       <Inline wrap>
-        {[
-          { name: 'Leave', at: plan?.departAt },
-          { name: 'Arrive', at: plan?.arrivalAt },
-        ].map(({ name, at }) => (
-          <View key={name} style={styles.half}>
-            <Txt variant="label" color={palette.slate}>
-              {name}
-            </Txt>
-            <BigTime testID={`${name.toLowerCase()}-time`} at={at} />
-          </View>
-        ))}
+        <Moment name="Leave" at={plan?.departAt} />
+        <Moment name="Arrive" at={plan?.arrivalAt} />
       </Inline>
       <View style={styles.bar}>
         {shares.map(({ name, minutes, color }) => (
@@ -63,12 +76,12 @@ export function PlanSummary({
       </View>
       <Inline wrap style={styles.legend}>
         {shares.map(({ name, minutes, color }) => (
-          <View key={name} style={[styles.share, { borderLeftColor: color }]}>
-            <Txt variant="caption" color={palette.slate}>
-              {name}
-            </Txt>
-            <Txt variant="label">{plan ? formatMinutes(minutes) : '–'}</Txt>
-          </View>
+          <Share
+            key={name}
+            name={name}
+            color={color}
+            length={plan ? formatMinutes(minutes) : '–'}
+          />
         ))}
       </Inline>
     </Card>

@@ -1,11 +1,11 @@
 import { formatClock, type Plan, type Route, type Trip } from '@route-alarm/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useClock } from '@/services/clock';
 import { corner, palette, space, tones } from '@/theme/tokens';
 import { Card } from '../Card';
 import { Txt } from '../Txt';
-import { timelineSteps } from './timelineSteps';
+import { timelineSteps, type Step } from './timelineSteps';
 
 interface TimelineProps {
   plan: Plan;
@@ -13,40 +13,55 @@ interface TimelineProps {
   trip: Trip;
 }
 
-export function Timeline({ plan, route, trip }: TimelineProps): ReactElement {
-  const { now, hour12 } = useClock();
-  const steps = timelineSteps(plan, route, trip);
+function Dot({ color }: { color: string }): ReactElement {
+  return <View style={[styles.dot, { backgroundColor: color }]} />;
+}
 
+interface StepLineProps extends Omit<Step, 'key' | 'notes'> {
+  testID: string;
+  /** One to a line. */
+  notes: string;
+  last: boolean;
+}
+
+/** Its props are plain values, so that the slider redraws only the lines that it moves. */
+const StepLine = memo(function StepLine(props: StepLineProps): ReactElement {
+  const { testID, title, at, length, tone, notes, last } = props;
+  const { now, hour12 } = useClock();
+  const look = tone && tones[tone];
+  const passed = at !== undefined && at <= now;
+  return (
+    <View role="listitem" testID={testID} style={[styles.step, last && styles.last]}>
+      {at !== undefined && <Dot color={look?.fill ?? palette.ink} />}
+      <View style={styles.line}>
+        <Txt variant={at === undefined ? 'body' : 'strong'}>{title}</Txt>
+        <Txt variant="strong" color={look?.text}>
+          {at === undefined ? length : formatClock(at, hour12)}
+        </Txt>
+      </View>
+      {notes !== '' && (
+        <Txt variant="caption" color={palette.slate}>
+          {passed ? `${notes} · passed` : notes}
+        </Txt>
+      )}
+    </View>
+  );
+});
+
+export function Timeline({ plan, route, trip }: TimelineProps): ReactElement {
+  const steps = timelineSteps(plan, route, trip);
   return (
     <Card title="How it adds up">
       <View role="list">
-        {steps.map(({ key, title, at, length, tone, notes }, position) => {
-          const look = tone && tones[tone];
-          const passed = at !== undefined && at <= now;
-          return (
-            <View
-              key={key}
-              role="listitem"
-              testID={key}
-              style={[styles.step, position === steps.length - 1 && styles.last]}
-            >
-              {at !== undefined && (
-                <View style={[styles.dot, { backgroundColor: look?.fill ?? palette.ink }]} />
-              )}
-              <View style={styles.line}>
-                <Txt variant={at === undefined ? 'body' : 'strong'}>{title}</Txt>
-                <Txt variant="strong" color={look?.text}>
-                  {at === undefined ? length : formatClock(at, hour12)}
-                </Txt>
-              </View>
-              {notes.map((note) => (
-                <Txt key={note} variant="caption" color={palette.slate}>
-                  {passed ? `${note} · passed` : note}
-                </Txt>
-              ))}
-            </View>
-          );
-        })}
+        {steps.map(({ key, notes, ...step }, position) => (
+          <StepLine
+            key={key}
+            {...step}
+            testID={key}
+            notes={notes.join('\n')}
+            last={position === steps.length - 1}
+          />
+        ))}
       </View>
     </Card>
   );

@@ -11,7 +11,7 @@ import {
 import { tones } from '@/theme/tokens';
 import { MODES, formatKm, wakeLabel } from '../trip/labels';
 
-interface Step {
+export interface Step {
   key: string;
   title: string;
   /** When it happens. A stretch of time has none, and nor has a reminder that does not ring. */
