@@ -1,6 +1,11 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import { startTransition, useEffect, useState, type ReactNode } from 'react';
 
-/** Draws what lies below the fold after the first paint, so that a screen opens at once. */
+/**
+ * Draws its children after the first paint, so that a screen opens at once. Not `useDeferredValue`,
+ * which would draw one `Later` inside another together with it.
+ */
 export function Later({ children }: { children: ReactNode }): ReactNode {
-  return useDeferredValue(true, false) && children;
+  const [due, setDue] = useState(false);
+  useEffect(() => startTransition(() => setDue(true)), []);
+  return due && children;
 }

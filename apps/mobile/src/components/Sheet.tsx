@@ -7,7 +7,7 @@ import { MOTION_MS, corner, palette, size, space } from '@/theme/tokens';
 import { IconButton } from './Button';
 import { Inline } from './Card';
 import { Dialog } from './Dialog';
-
+import { Later } from './Later';
 import { Txt } from './Txt';
 
 interface SheetProps {
@@ -36,32 +36,35 @@ export function Sheet({ title, onClose, dirty, onOpened, children }: SheetProps)
             style={StyleSheet.absoluteFill}
           />
           <View style={styles.column}>
-            <BottomSheet
-              accessible={false}
-              accessibilityRole={null}
-              accessibilityLabel={null}
-              animationConfigs={SLIDE}
-              onChange={onOpened}
-              topInset={insets.top + space.lg}
-              // Otherwise its frame clips, and a browser scrolls that frame to whatever takes focus.
-              detached
-              handleComponent={null}
-              backgroundComponent={null}
-              // Dragging belongs to the wheels inside.
-              enableContentPanningGesture={false}
-            >
-              <BottomSheetScrollView style={styles.sheet} keyboardShouldPersistTaps="handled">
-                <View style={[styles.content, { paddingBottom: insets.bottom + space.gutter }]}>
-                  <Inline>
-                    <Txt variant="section" heading={1} style={styles.title}>
-                      {title}
-                    </Txt>
-                    <IconButton label="Close" icon="close" onPress={onClose} />
-                  </Inline>
-                  {children}
-                </View>
-              </BottomSheetScrollView>
-            </BottomSheet>
+            {/* The sheet starts off screen, so the dimming alone answers the tap. */}
+            <Later>
+              <BottomSheet
+                accessible={false}
+                accessibilityRole={null}
+                accessibilityLabel={null}
+                animationConfigs={SLIDE}
+                onChange={onOpened}
+                topInset={insets.top + space.lg}
+                // Otherwise its frame clips, and a browser scrolls that frame to whatever takes focus.
+                detached
+                handleComponent={null}
+                backgroundComponent={null}
+                // Dragging belongs to the wheels inside.
+                enableContentPanningGesture={false}
+              >
+                <BottomSheetScrollView style={styles.sheet} keyboardShouldPersistTaps="handled">
+                  <View style={[styles.content, { paddingBottom: insets.bottom + space.gutter }]}>
+                    <Inline>
+                      <Txt variant="section" heading={1} style={styles.title}>
+                        {title}
+                      </Txt>
+                      <IconButton label="Close" icon="close" onPress={onClose} />
+                    </Inline>
+                    {children}
+                  </View>
+                </BottomSheetScrollView>
+              </BottomSheet>
+            </Later>
           </View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
