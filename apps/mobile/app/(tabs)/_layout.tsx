@@ -1,1 +1,1 @@
-export { TabsLayout as default } from '@/navigation/TabsLayout';
+export { ScreenTabs as default } from '@/navigation/navigators';

@@ -15,13 +15,17 @@ export class App {
     await expect(this.heading('Alarms')).toBeVisible();
   }
 
-  /** Screens behind the open one stay in the page, hidden. */
+  /** The other screens stay in the page, covered or hidden. */
+  onShow() {
+    return this.page.locator(':visible:not([aria-hidden="true"] main *)');
+  }
+
   text(text: string | RegExp) {
-    return this.page.getByText(text).filter({ visible: true });
+    return this.page.getByText(text).and(this.onShow());
   }
 
   id(testId: string) {
-    return this.page.getByTestId(testId).filter({ visible: true });
+    return this.page.getByTestId(testId).and(this.onShow());
   }
 
   heading(name: string) {
@@ -50,11 +54,7 @@ export class App {
 
   /** Types into the open search and picks the first result that matches. */
   async pick(typed: string, result: RegExp) {
-    await this.page
-      .getByPlaceholder('Station, airport')
-      .filter({ visible: true })
-      .last()
-      .fill(typed);
+    await this.page.getByPlaceholder('Station, airport').and(this.onShow()).last().fill(typed);
     await this.tap(result);
   }
 
@@ -85,7 +85,7 @@ export class App {
 
   async save(button = 'Set alarm') {
     await this.tap(button);
-    await expect(this.page.getByRole('tablist')).toBeVisible();
+    await expect(this.page).toHaveURL(/\/(routines)?$/);
   }
 
   /** The screen answers before the command has run, so this waits for the list to agree. */
@@ -138,7 +138,7 @@ export class App {
 
   /** The reminder times on the open breakdown. */
   async shownTimes() {
-    const steps = this.page.getByTestId(/^reminder-/).filter({ visible: true });
+    const steps = this.page.getByTestId(/^reminder-/).and(this.onShow());
     await expect(steps.last()).toContainText('Leave');
     return (await steps.allTextContents()).map((text) => /\d\d:\d\d/.exec(text)![0]);
   }

@@ -2,6 +2,7 @@ import { Refusal, type Undo } from '@route-alarm/core';
 import { useRef, useState } from 'react';
 import { create } from 'zustand';
 import { logError, logEvent } from '@/services/usageLog';
+import { afterPaint } from './afterPaint';
 
 interface Message {
   text: string;
@@ -31,8 +32,7 @@ export function reportFailure(error: unknown): void {
 /** Runs what the user asked for, logs it under `event`, and tells them if it failed. */
 export async function attempt(event: string, work: () => Promise<unknown>): Promise<void> {
   try {
-    // Lets the tap's own answer be drawn before the work begins.
-    await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+    await afterPaint();
     await work();
     logEvent(event);
   } catch (error) {

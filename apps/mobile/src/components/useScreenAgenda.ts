@@ -1,14 +1,14 @@
-import { describeAlarm, type Alarm, type PhoneState, type Records } from '@route-alarm/core';
-import { useIsFocused } from 'expo-router';
-import { useDeferredValue } from 'react';
+import {
+  describeAlarm,
+  isLive,
+  listAlarms,
+  type Alarm,
+  type PhoneState,
+  type Records,
+} from '@route-alarm/core';
 import { useAgenda } from '@/services/agenda';
 import { useClock } from '@/services/clock';
-
-/** A screen that is out of sight catches up after the one in front has answered its tap. */
-function useFrontFirst<T>(value: T): T {
-  const deferred = useDeferredValue(value);
-  return useIsFocused() ? value : deferred;
-}
+import { useFrontFirst, useScreenId } from './screenState';
 
 export function useScreenAgenda(): { records: Records; phone: PhoneState } {
   return {
@@ -17,9 +17,14 @@ export function useScreenAgenda(): { records: Records; phone: PhoneState } {
   };
 }
 
-export function useAlarm(alarmId: string): Alarm | undefined {
+/** The alarm that the screen was opened for, or else the next one. */
+export function useScreenAlarm(): Alarm | undefined {
+  const alarmId = useScreenId();
   const { records, phone } = useScreenAgenda();
   const { now } = useClock();
+  if (alarmId === undefined) {
+    return listAlarms(records, phone, now).find((alarm) => isLive(alarm, now));
+  }
   const record = records.alarms.find(({ id }) => id === alarmId);
   const alarm = record && describeAlarm(record, phone, now);
   return alarm?.state === 'cancelled' ? undefined : alarm;

@@ -1,7 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
-import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
@@ -10,8 +9,8 @@ import { useAgenda } from '@/services/agenda';
 import { mustStayOpen, onReminderTap } from '@/services/notifications';
 import { queryClient } from '@/services/queries';
 import { typefaces } from '@/theme/tokens';
-import './warmScreens';
 import { keepCurrent } from './keepCurrent';
+import { ScreenStack } from './navigators';
 import { openReminder } from './openReminder';
 import { RingAlert } from './RingAlert';
 import { UnreadableScreen } from './Trouble';
@@ -27,8 +26,7 @@ void SplashScreen.preventAutoHideAsync();
 function Screens(): ReactElement {
   // Only now is there a navigator for a tap that started the app.
   useEffect(() => onReminderTap((tap) => void openReminder(tap)), []);
-  // On iOS 26 a swipe anywhere goes back, which a drag on the slider would set off.
-  return <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />;
+  return <ScreenStack />;
 }
 
 export function AppRoot(): ReactElement | null {

@@ -1,7 +1,7 @@
 import { SOUND_CHECK_ID, canMarkLeft, type Alarm } from '@route-alarm/core';
 
 import { reportFailure, say } from '@/components/feedback';
-import { openGetReady, showAlarms } from '@/components/links';
+import { openScreen, showAlarms } from '@/components/links';
 import { confirmLeaving } from '@/components/ring/confirmLeaving';
 import { agenda } from '@/services/agenda';
 import { logEvent } from '@/services/usageLog';
@@ -30,6 +30,6 @@ export async function openReminder({
     say('That alarm is over, or was deleted.');
     return;
   }
-  openGetReady(alarmId);
+  openScreen('get-ready', alarmId);
   if (left) await confirmLeaving(alarmId);
 }

@@ -59,7 +59,7 @@ async function kill() {
 }
 
 let router;
-export const path = () => decodeURIComponent(router.getPathname());
+export const path = () => decodeURIComponent(router.getPathnameWithParams());
 
 /** Always a cold start. */
 export async function launch(initialUrl = '/') {

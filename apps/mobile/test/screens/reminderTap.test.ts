@@ -48,7 +48,7 @@ test('a sheet that is open does not cover Get ready, and is there again after it
   await press(/Arrive at/);
   expect(screen.getByLabelText('Or type a time')).toBeOnTheScreen();
   await settle(() => phone.tap(rung));
-  expect(path()).toBe(`/get-ready/${alarm.id}`);
+  expect(path()).toBe(`/get-ready?id=${alarm.id}`);
   expect(screen.queryByLabelText('Or type a time', { includeHiddenElements: true })).toBeNull();
   await press('Back');
   expect(screen.getByLabelText('Or type a time')).toBeOnTheScreen();
@@ -59,7 +59,7 @@ describe('a tap that starts the app', () => {
     const { alarm, rung } = await wakeUp();
     phone.coldStart(rung);
     await launch();
-    expect(path()).toBe(`/get-ready/${alarm.id}`);
+    expect(path()).toBe(`/get-ready?id=${alarm.id}`);
     expect(screen.getByText('40 min')).toBeOnTheScreen();
     expect(pendingFor(alarm)).toHaveLength(4);
 
@@ -73,7 +73,7 @@ describe('a tap that starts the app', () => {
     const { id, date } = await setBackup();
     phone.coldStart(await sleepUntil(date));
     await launch();
-    expect(path()).toBe(`/get-ready/${id}`);
+    expect(path()).toBe(`/get-ready?id=${id}`);
     expect(screen.getByRole('button', { name: /I’ve left/ })).toBeOnTheScreen();
     expect(pendingFor({ id })).toHaveLength(4);
   });
@@ -104,7 +104,7 @@ describe('a tap while the app is open', () => {
     await launch('/routines');
     await settle(() => phone.tap(rung));
     await settle(() => phone.tap(pendingFor(alarm)[0].identifier));
-    expect(path()).toBe(`/get-ready/${alarm.id}`);
+    expect(path()).toBe(`/get-ready?id=${alarm.id}`);
     await press('Back');
     expect(path()).toBe('/routines');
   });
@@ -115,7 +115,7 @@ describe('a tap while the app is open', () => {
     jest.setSystemTime(date);
     await phone.deliverDue({ appOpen: false });
     await settle(() => phone.tap(identifier));
-    expect(path()).toBe(`/get-ready/${id}`);
+    expect(path()).toBe(`/get-ready?id=${id}`);
     expect(screen.getByText('40 min')).toBeOnTheScreen();
   });
 
@@ -149,7 +149,7 @@ describe.each(['ios', 'android'])('the notification’s "I’ve left" on %s', (o
 
 it('answers a tick and "I’ve left" with haptics', async () => {
   const { alarm } = await wakeUp();
-  await launch(`/get-ready/${alarm.id}`);
+  await launch(`/get-ready?id=${alarm.id}`);
   await fireEvent.press(screen.getByRole('checkbox', { name: /Keys/ }));
   await settle();
   expect(screen.getByRole('checkbox', { name: /Keys/ })).toBeChecked();

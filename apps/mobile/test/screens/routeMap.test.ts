@@ -6,7 +6,7 @@ const HIDDEN = { includeHiddenElements: true };
 const frame = () => screen.queryByLabelText(NAME, HIDDEN);
 
 async function openDetail(changes) {
-  await launch(`/alarm/${(await saveAlarm(changes)).id}`);
+  await launch(`/alarm?id=${(await saveAlarm(changes)).id}`);
 }
 
 const map = () => screen.getByTestId('route-map', HIDDEN);

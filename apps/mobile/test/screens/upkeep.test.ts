@@ -95,6 +95,6 @@ it('holds a tap while the store is unreadable, and follows it after a retry', as
 
   await AsyncStorage.setItem(RECORDS_KEY, stored);
   await press('Try again');
-  expect(path()).toBe(`/get-ready/${alarm.id}`);
+  expect(path()).toBe(`/get-ready?id=${alarm.id}`);
   expect(agenda.listAlarms()).toMatchObject([{ state: 'active' }]);
 });

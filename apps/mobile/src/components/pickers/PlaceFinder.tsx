@@ -5,6 +5,7 @@ import { useAgenda } from '@/services/agenda';
 import { space } from '@/theme/tokens';
 import { Field } from '../Field';
 import { Later } from '../Later';
+import { useOpened } from '../screenState';
 import { PlaceResults } from './PlaceResults';
 
 interface PlaceFinderProps {
@@ -18,10 +19,13 @@ export function PlaceFinder({ label, onPick, children }: PlaceFinderProps): Reac
   const [typed, setTyped] = useState('');
   const text = useDeferredValue(typed.trim());
   const hasFavorites = useAgenda(({ records }) => records.favorites.length > 0);
+  const opened = useDeferredValue(useOpened());
   return (
     <>
       <View style={styles.field}>
         <Field
+          // A field takes focus only as it mounts, and not while it is out of sight.
+          key={`${opened}`}
           label={label}
           placeholder="Station, airport, town or address"
           value={typed}

@@ -5,6 +5,7 @@ import { useAgenda } from '@/services/agenda';
 import { roughPosition } from '@/services/location';
 import { useOffline } from '@/services/network';
 import { isAnswer, usePlaceResults } from '@/services/queries';
+import { useOpened } from '../screenState';
 
 interface PlaceChoices {
   /** `refused` has its reason in `error`. */
@@ -20,7 +21,10 @@ export function usePlaceChoices(text: string): PlaceChoices {
   const favorites = useMemo(() => saved.map(favoritePlace), [saved]);
   const offline = useOffline();
   const [near, setNear] = useState<Point>();
-  useEffect(() => void roughPosition().then(setNear), []);
+  const opened = useOpened();
+  useEffect(() => {
+    if (opened) void roughPosition().then(setNear);
+  }, [opened]);
   const { data, error } = usePlaceResults(offline ? '' : text, saved, near);
 
   const none = { favorites, results: [], near };

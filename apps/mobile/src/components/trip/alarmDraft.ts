@@ -1,7 +1,7 @@
 import { dateOf, formatClock, nextDateFor, type Alarm, type Place } from '@route-alarm/core';
-import { router } from 'expo-router';
 import { create } from 'zustand';
 import { agenda } from '@/services/agenda';
+import { openScreen } from '../links';
 import { blankDraft, draftOf, type TripDraft } from './tripDraft';
 
 /** The three steps' one draft, so that going back keeps what was entered. */
@@ -35,7 +35,7 @@ export function changeAlarmDraft(changes: Partial<AlarmDraft>): void {
 /** With a place, such as a favorite, it opens at step 2. */
 export function startNewAlarm(place?: Place): void {
   useAlarmDraft.setState(newDraft(place), true);
-  router.navigate(place ? '/new/arrival' : '/new');
+  openScreen(place ? 'new/arrival' : 'new/index');
 }
 
 export function startEditingAlarm(alarm: Alarm): void {
@@ -45,5 +45,5 @@ export function startEditingAlarm(alarm: Alarm): void {
     { ...draft, date, datePicked: true, firstStep: 2, editing: alarm, unsaved: false },
     true,
   );
-  router.navigate('/new/arrival');
+  openScreen('new/arrival');
 }

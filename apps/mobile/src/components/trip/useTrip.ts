@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { locate } from '@/services/location';
 import { useJourneyRoute } from '@/services/queries';
 import { explain } from '../feedback';
+import { useOpened } from '../screenState';
 import { readDraft, type DraftProps, type TripDraft } from './tripDraft';
 
 export interface TripPreview {
@@ -33,7 +34,7 @@ export function savableTrip({ trip, obstacle }: TripPreview): Trip {
 
 /** Fills in a new trip's start from the phone's position, unless the user picks one first. */
 export function useStartFromPosition({ draft, onChange }: DraftProps): void {
-  const locating = draft.position === 'locating';
+  const locating = useOpened() && draft.position === 'locating';
   useEffect(() => {
     if (!locating) return;
     let wanted = true;

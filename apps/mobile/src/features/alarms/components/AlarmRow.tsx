@@ -1,10 +1,10 @@
 import { formatClock, type Alarm } from '@route-alarm/core';
-import { router } from 'expo-router';
 import { memo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Inline } from '@/components/Card';
 import { Icon, IconCircle } from '@/components/Icon';
+import { openScreen } from '@/components/links';
 import { BigTime } from '@/components/plan/BigTime';
 import { Tap } from '@/components/Tap';
 import { MODES } from '@/components/trip/labels';
@@ -52,9 +52,8 @@ function AlarmRowView({ alarm }: { alarm: Alarm }): ReactElement {
           style={styles.row}
           accessibilityActions={DELETE_ACTION}
           onAccessibilityAction={remove}
-
           onPress={() => {
-            if (!swiped.current) router.navigate({ pathname: '/alarm/[id]', params: { id } });
+            if (!swiped.current) openScreen('alarm', id);
           }}
         >
           <Inline style={styles.top}>

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { say, useAttempt } from '@/components/feedback';
-import { goBack, openRoutine, showConverted } from '@/components/links';
+import { goBack, openScreen, showConverted } from '@/components/links';
 import { Sheet } from '@/components/Sheet';
 import { startEditingAlarm } from '@/components/trip/alarmDraft';
 import { agenda, useAgenda } from '@/services/agenda';
@@ -33,7 +33,7 @@ export function DetailActions({ alarm }: { alarm: Alarm }): ReactElement {
   };
   const editRoutine = (): void => {
     setChoosing(false);
-    openRoutine(routineId);
+    openScreen('routine', routineId);
   };
 
   return (

@@ -9,7 +9,7 @@ import {
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
-import { openGetReady } from '@/components/links';
+import { openScreen } from '@/components/links';
 import { Inline } from '@/components/Card';
 import { Mascot } from '@/components/Mascot';
 import { BigTime } from '@/components/plan/BigTime';
@@ -47,7 +47,7 @@ export function NextUp({ alarm }: { alarm: Alarm }): ReactElement {
         </Inline>
       )}
       {canMarkLeft(alarm, now) && (
-        <Button label="Get ready" onPress={() => openGetReady(alarm.id)} />
+        <Button label="Get ready" onPress={() => openScreen('get-ready', alarm.id)} />
       )}
     </View>
   );

@@ -5,10 +5,9 @@ import {
   remindersOf,
   type RingStatus,
 } from '@route-alarm/core';
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
-import { openGetReady } from '@/components/links';
+import { openScreen } from '@/components/links';
 import { Card, Divider } from '@/components/Card';
 import { Gone } from '@/components/Gone';
 import { Later } from '@/components/Later';
@@ -18,9 +17,10 @@ import { PlanSummary } from '@/components/plan/PlanSummary';
 import { Timeline } from '@/components/plan/Timeline';
 import { PhoneNotice } from '@/components/ring/PhoneNotice';
 import { Row } from '@/components/Row';
+import { useOpened } from '@/components/screenState';
 import { originDetail, placeDetail } from '@/components/trip/labels';
 import { TickList } from '@/components/trip/TickList';
-import { useAlarm } from '@/components/useScreenAgenda';
+import { useScreenAlarm } from '@/components/useScreenAgenda';
 import { useClock } from '@/services/clock';
 import { AlarmBadges } from '../components/AlarmBadges';
 import { DetailActions } from '../components/DetailActions';
@@ -32,7 +32,8 @@ const WAITING: Partial<Record<RingStatus, string>> = {
 };
 
 export function AlarmDetailScreen(): ReactElement {
-  const alarm = useAlarm(useLocalSearchParams<{ id: string }>().id);
+  const alarm = useScreenAlarm();
+  const opened = useOpened();
   const { now } = useClock();
   if (!alarm) return <Gone title="Alarm" />;
 
@@ -44,7 +45,7 @@ export function AlarmDetailScreen(): ReactElement {
       title="Alarm"
       foot={
         canMarkLeft(alarm, now) && (
-          <Button label="Get ready" onPress={() => openGetReady(alarm.id)} />
+          <Button label="Get ready" onPress={() => openScreen('get-ready', alarm.id)} />
         )
       }
     >
@@ -58,27 +59,29 @@ export function AlarmDetailScreen(): ReactElement {
       )}
       <AlarmBadges alarm={alarm} />
       <PlanSummary plan={plan} travelMinutes={travel.travelMinutes} />
-      <Later>
-        <Card rows>
-          <Row
-            icon="navigate-outline"
-            caption="From"
-            value={origin.text ?? 'Saved position'}
-            detail={originDetail(origin)}
-          />
-          <Divider />
-          <Row
-            icon="location-outline"
-            caption="To"
-            value={place.name}
-            detail={placeDetail(place)}
-          />
-        </Card>
-        <DetailActions alarm={alarm} />
-        {hasPoint(origin) && hasPoint(place) && <RouteMap from={origin} to={place} />}
-        <Timeline plan={plan} route={travel} trip={trip} />
-        <TickList alarm={alarm} />
-      </Later>
+      {opened && (
+        <Later>
+          <Card rows>
+            <Row
+              icon="navigate-outline"
+              caption="From"
+              value={origin.text ?? 'Saved position'}
+              detail={originDetail(origin)}
+            />
+            <Divider />
+            <Row
+              icon="location-outline"
+              caption="To"
+              value={place.name}
+              detail={placeDetail(place)}
+            />
+          </Card>
+          <DetailActions alarm={alarm} />
+          {hasPoint(origin) && hasPoint(place) && <RouteMap from={origin} to={place} />}
+          <Timeline plan={plan} route={travel} trip={trip} />
+          <TickList alarm={alarm} />
+        </Later>
+      )}
     </Page>
   );
 }

@@ -1,5 +1,4 @@
 import { canMarkLeft } from '@route-alarm/core';
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
@@ -13,15 +12,17 @@ import { PhoneNotice } from '@/components/ring/PhoneNotice';
 import { TickList } from '@/components/trip/TickList';
 import { Txt } from '@/components/Txt';
 import { useEarlyAnswer } from '@/components/useEarlyAnswer';
-import { useAlarm } from '@/components/useScreenAgenda';
+import { useScreenAlarm } from '@/components/useScreenAgenda';
 import { useClock } from '@/services/clock';
 import { corner, palette, space, tones } from '@/theme/tokens';
 import { countdownFor } from '../model/countdown';
 
 export function GetReadyScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const alarm = useAlarm(id);
-  const [left, setLeft] = useEarlyAnswer(alarm?.state === 'departed', () => confirmLeaving(id));
+  const alarm = useScreenAlarm();
+  const [left, setLeft] = useEarlyAnswer(
+    alarm?.state === 'departed',
+    () => alarm && confirmLeaving(alarm.id),
+  );
   const { now, hour12 } = useClock();
   if (!alarm) return <Gone title="Get ready" />;
 

@@ -1,3 +1,4 @@
+import { Redirect } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LeaveGuard } from '@/components/LeaveGuard';
@@ -42,10 +43,13 @@ function StepMarker({ step }: { step: number }): ReactElement {
 export function StepPage({ step, children, ...page }: StepPageProps): ReactElement {
   const editing = useAlarmDraft((draft) => draft.editing);
   const unsaved = useAlarmDraft((draft) => draft.unsaved && draft.firstStep === step);
+  // A reload or a link can open a later step with no draft behind it.
+  const lost = useAlarmDraft((draft) => step > 1 && !draft.place);
   const title = editing ? (editing.instance ? 'Edit this day' : 'Edit alarm') : 'New alarm';
   return (
     <Page {...page} title={title} top={<StepMarker step={step} />}>
       {children}
+      {lost && <Redirect href="/new" />}
       <LeaveGuard unsaved={unsaved} onDiscard={() => changeAlarmDraft({ unsaved: false })} />
     </Page>
   );

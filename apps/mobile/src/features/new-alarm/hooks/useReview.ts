@@ -8,7 +8,7 @@ import {
 } from '@route-alarm/core';
 
 import { say, useAttempt } from '@/components/feedback';
-import { openGetReady, showAlarms, showConverted } from '@/components/links';
+import { openScreen, showAlarms, showConverted } from '@/components/links';
 import { changeAlarmDraft, type AlarmDraft } from '@/components/trip/alarmDraft';
 import { savableTrip, useTripPreview, type TripPreview } from '@/components/trip/useTrip';
 import { agenda, requestRinging } from '@/services/agenda';
@@ -31,7 +31,7 @@ async function saveAlarm(input: AlarmInput): Promise<void> {
   changeAlarmDraft({ unsaved: false });
   showAlarms();
   if (pastDeparture && canMarkLeft(alarm, now)) {
-    openGetReady(alarm.id);
+    openScreen('get-ready', alarm.id);
   } else if (alarm.ring === 'set' && !pastWake) {
     say(`Alarm set for ${formatClock(alarm.wakeAt, hour12)}.`);
   }

@@ -1,10 +1,11 @@
 import { formatDay } from '@route-alarm/core';
-import { Redirect, router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
+import { openScreen } from '@/components/links';
 import { Notice } from '@/components/Notice';
 import { DateSheet } from '@/components/pickers/DateSheet';
 import { Row } from '@/components/Row';
+import { useFrontFirst } from '@/components/screenState';
 import { changeAlarmDraft, useAlarmDraft } from '@/components/trip/alarmDraft';
 import { ArrivalCard } from '@/components/trip/ArrivalCard';
 import { useStartFromPosition, useTripPreview } from '@/components/trip/useTrip';
@@ -12,8 +13,8 @@ import { useClock } from '@/services/clock';
 import { StepPage } from '../components/StepPage';
 import { useArrival } from '../hooks/useArrival';
 
-function ArrivalStep(): ReactElement {
-  const draft = useAlarmDraft();
+export function ArrivalScreen(): ReactElement {
+  const draft = useFrontFirst(useAlarmDraft());
   const { today } = useClock();
   const { refusal } = useArrival(draft);
   const [pickingDate, setPickingDate] = useState(false);
@@ -28,7 +29,7 @@ function ArrivalStep(): ReactElement {
         <Button
           label="Work out my wake-up"
           disabled={refusal !== undefined}
-          onPress={() => router.navigate('/new/review')}
+          onPress={() => openScreen('new/review')}
         />
       }
     >
@@ -51,8 +52,4 @@ function ArrivalStep(): ReactElement {
       )}
     </StepPage>
   );
-}
-
-export function ArrivalScreen(): ReactElement {
-  return useAlarmDraft(({ place }) => place) ? <ArrivalStep /> : <Redirect href="/new" />;
 }

@@ -1,7 +1,7 @@
 import type { Place } from '@route-alarm/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
+import { openScreen } from '@/components/links';
 import { PlaceFinder } from '@/components/pickers/PlaceFinder';
 import { changeAlarmDraft } from '@/components/trip/alarmDraft';
 import { StepPage } from '../components/StepPage';
@@ -9,7 +9,7 @@ import { StepPage } from '../components/StepPage';
 function goTo(place: Place): void {
   Keyboard.dismiss();
   changeAlarmDraft({ place });
-  router.navigate('/new/arrival');
+  openScreen('new/arrival');
 }
 
 export function DestinationScreen(): ReactElement {

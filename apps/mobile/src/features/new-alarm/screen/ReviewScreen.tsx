@@ -1,4 +1,3 @@
-import { Redirect } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Later } from '@/components/Later';
@@ -7,6 +6,7 @@ import { LateNotice } from '@/components/plan/LateNotice';
 import { PlanSummary } from '@/components/plan/PlanSummary';
 import { Timeline } from '@/components/plan/Timeline';
 import { PhoneNotice } from '@/components/ring/PhoneNotice';
+import { useFrontFirst, useOpened } from '@/components/screenState';
 import { changeAlarmDraft, useAlarmDraft } from '@/components/trip/alarmDraft';
 import { ChecklistEditor } from '@/components/trip/ChecklistEditor';
 import { PrepCard } from '@/components/trip/PrepCard';
@@ -15,21 +15,21 @@ import { StepPage } from '../components/StepPage';
 import { useReview } from '../hooks/useReview';
 
 export function ReviewScreen(): ReactElement {
-  const draft = useAlarmDraft();
+  const draft = useFrontFirst(useAlarmDraft());
+  const opened = useOpened();
   const { preview, plan, refusal, busy, setAlarm, makeRoutine } = useReview(draft);
   const { trip, route } = preview;
   // What is missing comes first, and then stays put so that nothing moves under the user's typing.
-  const [travelFirst, setTravelFirst] = useState(false);
-  if (!travelFirst && (preview.routeTrouble || draft.position === 'unavailable'))
-    setTravelFirst(true);
-  if (!draft.place) return <Redirect href="/new" />;
+  const [wasMissing, setWasMissing] = useState(false);
+  const travelFirst = wasMissing || !!preview.routeTrouble || draft.position === 'unavailable';
+  if (opened && travelFirst && !wasMissing) setWasMissing(true);
 
   const cards = [
     <PlanSummary
       key="plan"
       plan={plan}
       travelMinutes={route?.travelMinutes}
-      destination={draft.place.name}
+      destination={draft.place?.name}
     />,
     <Later key="travel">
       <TravelCard draft={draft} onChange={changeAlarmDraft} preview={preview} />

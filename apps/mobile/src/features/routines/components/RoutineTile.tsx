@@ -13,7 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Card, Inline } from '@/components/Card';
 import { attempt } from '@/components/feedback';
-import { openRoutine } from '@/components/links';
+import { openScreen } from '@/components/links';
 import { BigTime } from '@/components/plan/BigTime';
 import { RingBadge, StaleBadge } from '@/components/ring/RingBadge';
 import { Tap } from '@/components/Tap';
@@ -44,7 +44,7 @@ export function RoutineTile({ routine, records, phone }: RoutineTileProps): Reac
 
   return (
     <Card testID="routine">
-      <Tap style={styles.body} onPress={() => openRoutine(id)}>
+      <Tap style={styles.body} onPress={() => openScreen('routine', id)}>
         <View style={styles.title}>
           <Txt variant="title">{trip.place.name}</Txt>
           <Txt color={palette.slate}>

@@ -6,6 +6,7 @@ import {
   previewRoutine,
   type Plan,
   type RoutineRecord,
+  type Settings,
 } from '@route-alarm/core';
 import { useCallback, useState } from 'react';
 import { readInput, say, useAttempt } from '@/components/feedback';
@@ -39,10 +40,8 @@ interface RoutineEditor {
   remove: (routineId: string) => void;
 }
 
-function firstDraft(routine?: RoutineRecord): RoutineDraft {
-  const trip = routine
-    ? draftOf(routine.trip, routine.arrivalTime)
-    : blankDraft(agenda.getSnapshot().records.settings);
+function storedDraft(routine: RoutineRecord | undefined, settings: Settings): RoutineDraft {
+  const trip = routine ? draftOf(routine.trip, routine.arrivalTime) : blankDraft(settings);
   return {
     ...trip,
     days: routine?.days ?? WORKING_DAYS,
@@ -54,10 +53,17 @@ function firstDraft(routine?: RoutineRecord): RoutineDraft {
 export function useRoutineEditor(routine?: RoutineRecord): RoutineEditor {
   const { now } = useClock();
   const { records } = useScreenAgenda();
-  const [draft, setDraft] = useState(() => firstDraft(routine));
+  // Only the edits are kept, since a browser builds this screen before it knows the routine.
+  const [edits, setEdits] = useState<Partial<RoutineDraft>>({});
+  const [editedId, setEditedId] = useState(routine?.id);
+  if (editedId !== routine?.id) {
+    setEditedId(routine?.id);
+    setEdits({});
+  }
+  const draft = { ...storedDraft(routine, records.settings), ...edits };
   const [busy, run] = useAttempt();
   const fillIn = useCallback(
-    (changes: Partial<RoutineDraft>) => setDraft((old) => ({ ...old, ...changes })),
+    (changes: Partial<RoutineDraft>) => setEdits((old) => ({ ...old, ...changes })),
     [],
   );
   const change = useCallback(

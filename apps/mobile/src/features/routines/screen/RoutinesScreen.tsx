@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Blank } from '@/components/Blank';
 import { AddButton, Button } from '@/components/Button';
-import { openRoutine } from '@/components/links';
+import { openScreen } from '@/components/links';
 import { Page, usePagePadding } from '@/components/Page';
 import { PhoneNotice } from '@/components/ring/PhoneNotice';
 import { PlatformNotice } from '@/components/ring/PlatformNotice';
@@ -11,7 +11,7 @@ import { useScreenAgenda } from '@/components/useScreenAgenda';
 import { palette, space } from '@/theme/tokens';
 import { RoutineTile } from '../components/RoutineTile';
 
-const newRoutine = (): void => openRoutine();
+const newRoutine = (): void => openScreen('routine');
 
 export function RoutinesScreen(): ReactElement {
   const { records, phone } = useScreenAgenda();

@@ -1,21 +1,18 @@
-import { router } from 'expo-router';
-import {
-  BottomTabBarHeightCallbackContext,
-  Tabs,
-  type BottomTabBarProps,
-} from 'expo-router/js-tabs';
+import { BottomTabBarHeightCallbackContext } from 'expo-router/js-tabs';
 import { useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/Icon';
+import { openScreen } from '@/components/links';
 import { Tap } from '@/components/Tap';
 import { Txt } from '@/components/Txt';
 import { cardShadow, corner, palette, size, space } from '@/theme/tokens';
 
 const TABS = [
-  { name: 'index', href: '/', label: 'Alarms', icon: 'alarm' },
-  { name: 'routines', href: '/routines', label: 'Routines', icon: 'calendar' },
-  { name: 'favorites', href: '/favorites', label: 'Favorites', icon: 'star' },
-  { name: 'settings', href: '/settings', label: 'Settings', icon: 'settings' },
+  { name: 'index', label: 'Alarms', icon: 'alarm' },
+  { name: 'routines', label: 'Routines', icon: 'calendar' },
+  { name: 'favorites', label: 'Favorites', icon: 'star' },
+  { name: 'settings', label: 'Settings', icon: 'settings' },
 ] as const;
 
 interface TabButtonProps {
@@ -23,10 +20,10 @@ interface TabButtonProps {
   active: boolean;
 }
 
-function TabButton({ tab: { href, label, icon }, active }: TabButtonProps): ReactElement {
+function TabButton({ tab: { name, label, icon }, active }: TabButtonProps): ReactElement {
   const color = active ? palette.deepMint : palette.slate;
   return (
-    <Tap role="tab" aria-selected={active} onPress={() => router.navigate(href)} style={styles.tab}>
+    <Tap role="tab" aria-selected={active} onPress={() => openScreen(name)} style={styles.tab}>
       <Icon name={active ? icon : `${icon}-outline`} color={color} />
       <Txt variant="tab" color={color} numberOfLines={1}>
         {label}
@@ -36,37 +33,21 @@ function TabButton({ tab: { href, label, icon }, active }: TabButtonProps): Reac
   );
 }
 
-function FloatingTabs({ state, insets }: BottomTabBarProps): ReactElement {
+export function TabBar({ active }: { active?: string }): ReactElement {
+  const insets = useSafeAreaInsets();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
     <View
       role="navigation"
       style={[styles.dock, { paddingBottom: insets.bottom + space.sm }]}
-      onLayout={({ nativeEvent: { layout } }) => {
-        // A browser lays a hidden screen out at zero.
-        if (layout.height > 0) reportHeight?.(layout.height);
-      }}
+      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
     >
       <View role="tablist" style={styles.bar}>
         {TABS.map((tab) => (
-          <TabButton
-            key={tab.name}
-            tab={tab}
-            active={tab.name === state.routes[state.index]?.name}
-          />
+          <TabButton key={tab.name} tab={tab} active={tab.name === active} />
         ))}
       </View>
     </View>
-  );
-}
-
-export function TabsLayout(): ReactElement {
-  return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <FloatingTabs {...props} />}>
-      {TABS.map(({ name, label }) => (
-        <Tabs.Screen key={name} name={name} options={{ title: label }} />
-      ))}
-    </Tabs>
   );
 }
 
@@ -74,6 +55,7 @@ const styles = StyleSheet.create({
   dock: {
     position: 'absolute',
     bottom: 0,
+    zIndex: 1,
     alignSelf: 'center',
     width: '100%',
     maxWidth: size.column,

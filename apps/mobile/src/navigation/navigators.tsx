@@ -1,0 +1,24 @@
+import { Stack } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { TAB_NAMES } from '@/components/links';
+import { TabBar } from './TabBar';
+import './warmScreens';
+
+export function ScreenStack(): ReactElement {
+  // On iOS 26 a swipe anywhere goes back, which a drag on the slider would set off.
+  return <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />;
+}
+
+export function ScreenTabs(): ReactElement {
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={({ state }) => <TabBar active={state.routes[state.index]?.name} />}
+    >
+      {TAB_NAMES.map((name) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
+  );
+}
