@@ -3,7 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 /** What shows a tap's result: a visible element, and text in it. */
 export type Sign = [selector: string, text?: string];
 
-/** Runs in the page. Both functions resolve to the time at which a frame has been drawn. */
+/** Runs in the page. Its promises resolve to the time at which a frame has been drawn. */
 export function installStopwatch() {
   window.firstFrameWith = (holds: () => boolean) =>
     new Promise((resolve) => {
@@ -16,24 +16,24 @@ export function installStopwatch() {
       };
       requestAnimationFrame(look);
     });
-  window.untilShown = ([selector, text = '']: Sign) =>
-    window.firstFrameWith(() =>
-      [...document.querySelectorAll(selector)].some(
-        (element) =>
-          element.textContent.includes(text) &&
-          !element.closest('[aria-hidden="true"] main') &&
-          element.checkVisibility(),
-      ),
+  window.shows = ([selector, text = '']: Sign) =>
+    [...document.querySelectorAll(selector)].some(
+      (element) =>
+        element.textContent.includes(text) &&
+        !element.closest('[aria-hidden="true"] main') &&
+        element.checkVisibility({ visibilityProperty: true }),
     );
+  window.untilShown = (sign: Sign) => window.firstFrameWith(() => window.shows(sign));
   window.launched = window.untilShown(['[data-testid="alarm-row"]']);
 }
 
-/** From touching to the pressed look, which a slider lacks, and from lifting to the result. */
-export async function timeTap(page: Page, target: Locator, sign: Sign) {
+/** From touching to the pressed look, which a slider lacks, and from lifting to each sign. */
+export async function timeTap(page: Page, target: Locator, signs: Sign[]) {
   await target.hover();
   // About as long as a person takes to find the next control.
   await page.waitForTimeout(1200);
   await target.evaluate((element, awaited) => {
+    if (awaited.some(window.shows)) throw new Error(`${awaited} was on show before the tap`);
     const timed = (type: string, until: () => Promise<number>) =>
       new Promise((resolve) => {
         const start = async ({ timeStamp }) => resolve((await until()) - timeStamp);
@@ -42,11 +42,13 @@ export async function timeTap(page: Page, target: Locator, sign: Sign) {
     const dimmed = () => Number(getComputedStyle(element).opacity) < 1;
     window.pressed =
       element.role === 'slider' ? NaN : timed('pointerdown', () => window.firstFrameWith(dimmed));
-    window.result = timed('pointerup', () => window.untilShown(awaited));
-  }, sign);
+    window.results = Promise.all(
+      awaited.map((sign) => timed('pointerup', () => window.untilShown(sign))),
+    );
+  }, signs);
   await page.mouse.down();
   const pressed = await page.evaluate(() => window.pressed);
   await page.waitForTimeout(50);
   await page.mouse.up();
-  return [pressed, await page.evaluate(() => window.result)];
+  return [pressed, ...(await page.evaluate(() => window.results))];
 }
