@@ -136,6 +136,23 @@ test('the browser’s Back and Forward follow the screens and keep no old text',
   await expect(app.heading('Settings')).toBeVisible();
 });
 
+test('a screen shows before the router has moved, and takes no tap until it has', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await settled(app, /\/$/, 7);
+  // With no next frame, the router is not told.
+  await page.clock.pauseAt('2027-01-05T20:05Z');
+  await app.tap('New alarm');
+  await expect(app.heading('New alarm')).toBeVisible();
+  await app.button('Back').click({ force: true });
+  await expect(page).toHaveURL(/\/$/);
+  await page.clock.resume();
+  await settled(app, /\/new$/, 8);
+  await expect(app.heading('New alarm')).toBeVisible();
+});
+
 test('a later step opened with no draft leads to the first', async ({ app, page }) => {
   await page.goto('/new/review');
   await expect(app.field('Where do you need to be?')).toBeVisible();

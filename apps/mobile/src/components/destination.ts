@@ -17,10 +17,9 @@ export const useDestination = create<{ to?: Destination; routed: boolean }>(() =
 export function headFor(to: Destination, route: () => void): void {
   if (Platform.OS !== 'web') return route();
   useDestination.setState({ to, routed: false });
-  void afterPaint().then(() => {
-    route();
-    useDestination.setState((now) => ({ routed: now.to === to || now.routed }));
-  });
+  void afterPaint()
+    .then(route)
+    .finally(() => useDestination.setState((now) => ({ routed: now.routed || now.to === to })));
 }
 
 export function clearDestination(): void {
