@@ -109,6 +109,19 @@ describe('a tap while the app is open', () => {
     expect(path()).toBe('/routines');
   });
 
+  it('turns an open Get ready to the alarm of the next tap', async () => {
+    const later = await saveAlarm({ arrivalAt: jan(6, 9, 20) });
+    const { rung } = await wakeUp();
+    await launch('/routines');
+    await settle(() => phone.tap(rung));
+    await settle(() => phone.tap(pendingFor(later)[0].identifier));
+    expect(path()).toBe(`/get-ready?id=${later.id}`);
+    await press(/I’ve left/);
+    expect(agenda.listAlarms().map(({ state }) => state)).toEqual(['active', 'departed']);
+    await press('Back');
+    expect(path()).toBe('/routines');
+  });
+
   it('waits for a backup’s alarm when the app has been suspended for weeks', async () => {
     const { id, date, identifier } = await setBackup();
     await launch();
