@@ -1,5 +1,5 @@
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
-import { createContext, use, useDeferredValue, useState } from 'react';
+import { createContext, startTransition, use, useEffect, useState } from 'react';
 
 interface Showing {
   shown: boolean;
@@ -30,6 +30,12 @@ export function useScreenId(): string | undefined {
 
 /** A screen that is out of sight catches up after the one in front has answered its tap. */
 export function useFrontFirst<T>(value: T): T {
-  const deferred = useDeferredValue(value);
-  return useInFront() ? value : deferred;
+  const inFront = useInFront();
+  // Not `useDeferredValue`, which can lag in front too, and would step back as the screen leaves.
+  const [drawn, setDrawn] = useState(value);
+  if (inFront && drawn !== value) setDrawn(value);
+  useEffect(() => {
+    if (drawn !== value) startTransition(() => setDrawn(value));
+  }, [drawn, value]);
+  return inFront ? value : drawn;
 }
