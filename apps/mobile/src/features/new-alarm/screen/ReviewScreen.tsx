@@ -1,23 +1,23 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '@/components/Button';
 import { Later } from '@/components/Later';
 import { Notice } from '@/components/Notice';
 import { LateNotice } from '@/components/plan/LateNotice';
 import { PlanSummary } from '@/components/plan/PlanSummary';
 import { Timeline } from '@/components/plan/Timeline';
 import { PhoneNotice } from '@/components/ring/PhoneNotice';
-import { useFrontFirst, useOpened } from '@/components/screenState';
-import { changeAlarmDraft, useAlarmDraft } from '@/components/trip/alarmDraft';
+import { useOpened } from '@/components/screenState';
+import { changeAlarmDraft } from '@/components/trip/alarmDraft';
 import { ChecklistEditor } from '@/components/trip/ChecklistEditor';
 import { PrepCard } from '@/components/trip/PrepCard';
 import { TravelCard } from '@/components/trip/TravelCard';
+import { SaveButtons } from '../components/SaveButtons';
 import { StepPage } from '../components/StepPage';
 import { useReview } from '../hooks/useReview';
 
-export function ReviewScreen(): ReactElement {
-  const draft = useFrontFirst(useAlarmDraft());
+/** Apart from the page, so that the slider does not redraw that too. */
+function ReviewCards(): ReactElement {
+  const { draft, preview, plan, refusal } = useReview();
   const opened = useOpened();
-  const { preview, plan, refusal, busy, setAlarm, makeRoutine } = useReview(draft);
   const { trip, route } = preview;
   // What is missing comes first, and then stays put so that nothing moves under the user's typing.
   const [wasMissing, setWasMissing] = useState(false);
@@ -35,21 +35,8 @@ export function ReviewScreen(): ReactElement {
       <TravelCard draft={draft} onChange={changeAlarmDraft} preview={preview} />
     </Later>,
   ];
-  const foot = (
-    <>
-      <Button
-        label={busy ? 'Setting…' : draft.editing ? 'Save changes' : 'Set alarm'}
-        icon="alarm"
-        disabled={busy}
-        onPress={setAlarm}
-      />
-      {!draft.editing && (
-        <Button label="Make it a routine" kind="quiet" disabled={busy} onPress={makeRoutine} />
-      )}
-    </>
-  );
   return (
-    <StepPage step={3} foot={foot}>
+    <>
       <PhoneNotice needed={false} />
       {refusal !== undefined && <Notice tone="urgent" title="Too soon" text={refusal} />}
       {plan && route && <LateNotice plan={plan} travelMinutes={route.travelMinutes} />}
@@ -64,6 +51,14 @@ export function ReviewScreen(): ReactElement {
           onChange={changeAlarmDraft}
         />
       </Later>
+    </>
+  );
+}
+
+export function ReviewScreen(): ReactElement {
+  return (
+    <StepPage step={3} foot={<SaveButtons />}>
+      <ReviewCards />
     </StepPage>
   );
 }
