@@ -26,18 +26,19 @@ export function Sheet({ title, onClose, dirty, onOpened, children }: SheetProps)
   const insets = useSafeAreaInsets();
   return (
     <Dialog title={title} onClose={onClose}>
-      <GestureHandlerRootView>
-        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            disabled={dirty}
-            onPress={onClose}
-            style={StyleSheet.absoluteFill}
-          />
-          <View style={styles.column}>
-            {/* The sheet starts off screen, so the dimming alone answers the tap. */}
-            <Later>
+      <View style={styles.scrim} />
+      {/* The sheet starts off screen, so the dimming alone answers the tap. */}
+      <Later>
+        <GestureHandlerRootView>
+          <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              disabled={dirty}
+              onPress={onClose}
+              style={StyleSheet.absoluteFill}
+            />
+            <View style={styles.column}>
               <BottomSheet
                 accessible={false}
                 accessibilityRole={null}
@@ -64,16 +65,17 @@ export function Sheet({ title, onClose, dirty, onOpened, children }: SheetProps)
                   </View>
                 </BottomSheetScrollView>
               </BottomSheet>
-            </Later>
-          </View>
-        </KeyboardAvoidingView>
-      </GestureHandlerRootView>
+            </View>
+          </KeyboardAvoidingView>
+        </GestureHandlerRootView>
+      </Later>
     </Dialog>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, backgroundColor: palette.scrim },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: palette.scrim },
+  fill: { flex: 1 },
   column: {
     flex: 1,
     width: '100%',
