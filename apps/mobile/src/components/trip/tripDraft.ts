@@ -1,4 +1,5 @@
 import {
+  Refusal,
   accept,
   ownMinutesSchema,
   parseDuration,
@@ -83,4 +84,11 @@ export function readDraft(draft: TripDraft): Reading<Trip> {
       checklist,
     },
   };
+}
+
+/** The trip to save, or a refusal that says what is in the way. */
+export function savableTrip(draft: TripDraft): Trip {
+  const { value, error } = readDraft(draft);
+  if (error !== undefined) throw new Refusal('invalid', error);
+  return value;
 }

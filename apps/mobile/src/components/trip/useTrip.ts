@@ -2,34 +2,21 @@ import { Refusal, type Route, type Trip } from '@route-alarm/core';
 import { useEffect } from 'react';
 import { locate } from '@/services/location';
 import { useJourneyRoute } from '@/services/queries';
-import { explain } from '../feedback';
 import { useOpened } from '../screenState';
 import { readDraft, type DraftProps, type TripDraft } from './tripDraft';
 
 export interface TripPreview {
   trip?: Trip;
   route?: Route;
-  /** Why the draft cannot be saved yet. */
-  obstacle?: string;
   routeTrouble?: Refusal;
 }
 
 export function useTripPreview(draft: TripDraft): TripPreview {
-  const { value: trip, error: obstacle } = readDraft(draft);
+  const trip = readDraft(draft).value;
   const { data, error } = useJourneyRoute(trip);
-  if (!trip) return { obstacle };
+  if (!trip) return {};
   if (!error) return { trip, route: data };
-  return {
-    trip,
-    obstacle: explain(error),
-    routeTrouble: error instanceof Refusal ? error : undefined,
-  };
-}
-
-/** The trip to save, or a refusal that says what is in the way. */
-export function savableTrip({ trip, obstacle }: TripPreview): Trip {
-  if (!trip || obstacle) throw new Refusal('invalid', obstacle ?? '');
-  return trip;
+  return { trip, routeTrouble: error instanceof Refusal ? error : undefined };
 }
 
 /** Fills in a new trip's start from the phone's position, unless the user picks one first. */

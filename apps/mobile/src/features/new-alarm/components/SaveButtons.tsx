@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { say, useAttempt } from '@/components/feedback';
 import { openScreen, showAlarms, showConverted } from '@/components/links';
-import { changeAlarmDraft } from '@/components/trip/alarmDraft';
-import { savableTrip } from '@/components/trip/useTrip';
+import { changeAlarmDraft, useAlarmDraft } from '@/components/trip/alarmDraft';
+import { savableTrip } from '@/components/trip/tripDraft';
 import { agenda, requestRinging } from '@/services/agenda';
 import { useClock } from '@/services/clock';
-import { useReview } from '../hooks/useReview';
+import { arrivalOf } from '../model/arrival';
 
 async function saveAlarm(input: AlarmInput): Promise<void> {
   const alarm = await agenda.saveAlarm(input);
@@ -29,11 +29,13 @@ async function saveRoutine(input: AlarmInput): Promise<void> {
 }
 
 export function SaveButtons(): ReactElement {
-  const { draft, preview, arrivalAt } = useReview();
+  const editing = useAlarmDraft((draft) => draft.editing !== undefined);
   const [busy, run] = useAttempt();
   const submit = (event: string, save: (input: AlarmInput) => Promise<void>): void =>
     run(event, async () => {
-      const checked = savableTrip(preview);
+      const draft = useAlarmDraft.getState();
+      const checked = savableTrip(draft);
+      const { arrivalAt } = arrivalOf(draft, Date.now());
       requestRinging();
       await save({ ...checked, id: draft.editing?.id, arrivalAt });
     });
@@ -41,12 +43,12 @@ export function SaveButtons(): ReactElement {
   return (
     <>
       <Button
-        label={busy ? 'Setting…' : draft.editing ? 'Save changes' : 'Set alarm'}
+        label={busy ? 'Setting…' : editing ? 'Save changes' : 'Set alarm'}
         icon="alarm"
         disabled={busy}
         onPress={() => submit('save-alarm', saveAlarm)}
       />
-      {!draft.editing && (
+      {!editing && (
         <Button
           label="Make it a routine"
           kind="quiet"

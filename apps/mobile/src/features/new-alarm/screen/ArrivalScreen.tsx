@@ -1,23 +1,18 @@
-import { formatDay } from '@route-alarm/core';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { openScreen } from '@/components/links';
 import { Notice } from '@/components/Notice';
-import { DateSheet } from '@/components/pickers/DateSheet';
-import { Row } from '@/components/Row';
 import { useFrontFirst } from '@/components/screenState';
-import { changeAlarmDraft, useAlarmDraft } from '@/components/trip/alarmDraft';
+import { changeAlarmDraft, useAlarmDraft, type AlarmDraft } from '@/components/trip/alarmDraft';
 import { ArrivalCard } from '@/components/trip/ArrivalCard';
 import { useStartFromPosition, useTripPreview } from '@/components/trip/useTrip';
 import { useClock } from '@/services/clock';
+import { DateRow } from '../components/DateRow';
 import { StepPage } from '../components/StepPage';
-import { useArrival } from '../hooks/useArrival';
+import { arrivalOf } from '../model/arrival';
 
-export function ArrivalScreen(): ReactElement {
-  const draft = useFrontFirst(useAlarmDraft());
-  const { today } = useClock();
-  const { refusal } = useArrival(draft);
-  const [pickingDate, setPickingDate] = useState(false);
+function ArrivalStep({ draft }: { draft: AlarmDraft }): ReactElement {
+  const { refusal } = arrivalOf(draft, useClock().now);
   // Both start a step early, so that Review opens with its answer.
   useStartFromPosition({ draft, onChange: changeAlarmDraft });
   useTripPreview(draft);
@@ -35,21 +30,12 @@ export function ArrivalScreen(): ReactElement {
     >
       {refusal !== undefined && <Notice tone="urgent" title="Too soon" text={refusal} />}
       <ArrivalCard draft={draft} onChange={changeAlarmDraft}>
-        <Row
-          icon="calendar-outline"
-          caption="Date"
-          value={formatDay(draft.date, today)}
-          onPress={draft.editing?.instance ? undefined : () => setPickingDate(true)}
-        />
+        <DateRow date={draft.date} fixed={draft.editing?.instance !== undefined} />
       </ArrivalCard>
-      {pickingDate && (
-        <DateSheet
-          title="Arrival date"
-          chosen={draft.date}
-          onPick={(date) => changeAlarmDraft({ date, datePicked: true })}
-          onClose={() => setPickingDate(false)}
-        />
-      )}
     </StepPage>
   );
+}
+
+export function ArrivalScreen(): ReactElement {
+  return <ArrivalStep draft={useFrontFirst(useAlarmDraft())} />;
 }

@@ -1,3 +1,4 @@
+import { planTrip } from '@route-alarm/core';
 import { useState, type ReactElement } from 'react';
 import { Later } from '@/components/Later';
 import { Notice } from '@/components/Notice';
@@ -5,20 +6,25 @@ import { LateNotice } from '@/components/plan/LateNotice';
 import { PlanSummary } from '@/components/plan/PlanSummary';
 import { Timeline } from '@/components/plan/Timeline';
 import { PhoneNotice } from '@/components/ring/PhoneNotice';
-import { useOpened } from '@/components/screenState';
-import { changeAlarmDraft } from '@/components/trip/alarmDraft';
+import { useFrontFirst, useOpened } from '@/components/screenState';
+import { changeAlarmDraft, useAlarmDraft } from '@/components/trip/alarmDraft';
 import { ChecklistEditor } from '@/components/trip/ChecklistEditor';
 import { PrepCard } from '@/components/trip/PrepCard';
 import { TravelCard } from '@/components/trip/TravelCard';
+import { useTripPreview } from '@/components/trip/useTrip';
+import { useClock } from '@/services/clock';
 import { SaveButtons } from '../components/SaveButtons';
 import { StepPage } from '../components/StepPage';
-import { useReview } from '../hooks/useReview';
+import { arrivalOf } from '../model/arrival';
 
 /** Apart from the page, so that the slider does not redraw that too. */
 function ReviewCards(): ReactElement {
-  const { draft, preview, plan, refusal } = useReview();
+  const draft = useFrontFirst(useAlarmDraft());
+  const preview = useTripPreview(draft);
+  const { arrivalAt, refusal } = arrivalOf(draft, useClock().now);
   const opened = useOpened();
   const { trip, route } = preview;
+  const plan = trip && route && planTrip({ ...trip, ...route, arrivalAt });
   // What is missing comes first, and then stays put so that nothing moves under the user's typing.
   const [wasMissing, setWasMissing] = useState(false);
   const travelFirst = wasMissing || !!preview.routeTrouble || draft.position === 'unavailable';

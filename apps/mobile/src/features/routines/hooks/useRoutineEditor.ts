@@ -11,13 +11,8 @@ import {
 import { useCallback, useState } from 'react';
 import { readInput, say, useAttempt } from '@/components/feedback';
 import { goBack } from '@/components/links';
-import { blankDraft, draftOf, type TripDraft } from '@/components/trip/tripDraft';
-import {
-  savableTrip,
-  useStartFromPosition,
-  useTripPreview,
-  type TripPreview,
-} from '@/components/trip/useTrip';
+import { blankDraft, draftOf, savableTrip, type TripDraft } from '@/components/trip/tripDraft';
+import { useStartFromPosition, useTripPreview, type TripPreview } from '@/components/trip/useTrip';
 import { useScreenAgenda } from '@/components/useScreenAgenda';
 import { agenda, requestRinging } from '@/services/agenda';
 import { useClock } from '@/services/clock';
@@ -107,7 +102,7 @@ export function useRoutineEditor(routine?: RoutineRecord): RoutineEditor {
     busy,
     save: () =>
       run('save-routine', async () => {
-        const checked = savableTrip(preview);
+        const checked = savableTrip(draft);
         if (enabled) requestRinging();
         await agenda.saveRoutine({ ...checked, id: routine?.id, arrivalTime, days, enabled });
         close();

@@ -1,13 +1,11 @@
 import { arrivalRefusal, dateOf, formatClock, instantAt } from '@route-alarm/core';
 import type { AlarmDraft } from '@/components/trip/alarmDraft';
-import { useClock } from '@/services/clock';
 
 /** The draft's arrival, and why it is refused if it is. */
-export function useArrival({ date, arrivalTime, editing }: AlarmDraft): {
-  arrivalAt: number;
-  refusal?: string;
-} {
-  const { now } = useClock();
+export function arrivalOf(
+  { date, arrivalTime, editing }: AlarmDraft,
+  now: number,
+): { arrivalAt: number; refusal?: string } {
   // An edit that leaves the arrival alone keeps its instant, however near, and in a repeated hour too.
   if (
     editing &&

@@ -1,0 +1,35 @@
+import { formatDay } from '@route-alarm/core';
+import { useState, type ReactElement } from 'react';
+import { DateSheet } from '@/components/pickers/DateSheet';
+import { Row } from '@/components/Row';
+import { changeAlarmDraft } from '@/components/trip/alarmDraft';
+import { useClock } from '@/services/clock';
+
+interface DateRowProps {
+  date: string;
+  /** A routine's day keeps its date. */
+  fixed: boolean;
+}
+
+export function DateRow({ date, fixed }: DateRowProps): ReactElement {
+  const { today } = useClock();
+  const [picking, setPicking] = useState(false);
+  return (
+    <>
+      <Row
+        icon="calendar-outline"
+        caption="Date"
+        value={formatDay(date, today)}
+        onPress={fixed ? undefined : () => setPicking(true)}
+      />
+      {picking && (
+        <DateSheet
+          title="Arrival date"
+          chosen={date}
+          onPick={(picked) => changeAlarmDraft({ date: picked, datePicked: true })}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </>
+  );
+}
