@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { palette, size } from '@/theme/tokens';
 
 const SKY = [palette.skyTop, palette.skyBottom] as const;
@@ -10,11 +10,17 @@ const BOTTOM_RIGHT = { x: 1, y: 1 };
 /** The gradient behind every screen, with a column of phone width that makes way for the keyboard. */
 export function Backdrop({ children }: { children: ReactNode }): ReactElement {
   return (
-    <LinearGradient colors={SKY} start={TOP_LEFT} end={BOTTOM_RIGHT} style={styles.fill}>
+    <View style={styles.fill}>
+      <LinearGradient
+        colors={SKY}
+        start={TOP_LEFT}
+        end={BOTTOM_RIGHT}
+        style={StyleSheet.absoluteFill}
+      />
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
         {children}
       </KeyboardAvoidingView>
-    </LinearGradient>
+    </View>
   );
 }
 

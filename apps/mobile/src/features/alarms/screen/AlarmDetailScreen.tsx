@@ -31,24 +31,17 @@ const WAITING: Partial<Record<RingStatus, string>> = {
   'not-set': 'Its reminders are not set yet',
 };
 
-export function AlarmDetailScreen(): ReactElement {
+/** Reads the alarm itself, so that a change of alarm does not redraw the page around it. */
+function DetailCards(): ReactElement | null {
   const alarm = useScreenAlarm();
   const opened = useOpened();
-  const { now } = useClock();
-  if (!alarm) return <Gone title="Alarm" />;
+  if (!alarm) return null;
 
   const { place, origin, trip, travel, ring } = alarm;
   const plan = { ...explainTiming(alarm, travel), reminders: remindersOf(alarm) };
   const waiting = WAITING[ring];
   return (
-    <Page
-      title="Alarm"
-      foot={
-        canMarkLeft(alarm, now) && (
-          <Button label="Get ready" onPress={() => openScreen('get-ready', alarm.id)} />
-        )
-      }
-    >
+    <>
       {ring !== 'over' && <PhoneNotice needed />}
       {waiting !== undefined && (
         <Notice
@@ -82,6 +75,18 @@ export function AlarmDetailScreen(): ReactElement {
           <TickList alarm={alarm} />
         </Later>
       )}
+    </>
+  );
+}
+
+export function AlarmDetailScreen(): ReactElement {
+  const alarm = useScreenAlarm();
+  const { now } = useClock();
+  if (!alarm) return <Gone title="Alarm" />;
+  const getReady = <Button label="Get ready" onPress={() => openScreen('get-ready', alarm.id)} />;
+  return (
+    <Page title="Alarm" foot={canMarkLeft(alarm, now) && getReady}>
+      <DetailCards />
     </Page>
   );
 }
