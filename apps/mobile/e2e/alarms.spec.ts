@@ -58,7 +58,9 @@ test('two quick taps on Set alarm make one alarm', async ({ app }) => {
 test('a departure that has passed opens Get ready', async ({ app }) => {
   await app.open('2027-01-06T08:15Z');
   await app.review();
-  await expect(app.text('Leave now and you arrive at about 08:55.')).toBeVisible();
+  await expect(
+    app.text('Leave now and you arrive at about 08:55, if nothing holds you up.'),
+  ).toBeVisible();
   await app.tap('Set alarm');
   await expect(app.text('7 min late')).toBeVisible();
   await app.tap('Back');
@@ -106,6 +108,18 @@ test('going back keeps what was entered, and leaving asks before losing it', asy
   await expect(app.id('preparation')).toContainText('1 h 5 min');
   await app.tap('Back', 'Back', 'Back', 'Discard');
   await expect(app.heading('No alarms yet')).toBeVisible();
+});
+
+test('a reminder that rings over a half-filled form leads back to it', async ({ app }) => {
+  await app.open();
+  await app.review();
+  await app.save();
+  await app.review({ time: '15:00', minutes: '25' });
+  await app.jumpTo('2027-01-06T07:28Z');
+  await app.tap('Open Get ready', 'I’ve left', 'Back to my changes');
+  await expect(app.field('Own travel minutes')).toHaveValue('25');
+  await app.save();
+  await expect(app.id('alarm-row')).toHaveText([/Departed/, /Arrive 15:00/]);
 });
 
 test('the wheel and the slider change the times', async ({ app, page }) => {

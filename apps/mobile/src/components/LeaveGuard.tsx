@@ -1,5 +1,6 @@
 import { useIsFocused, usePreventRemove } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
+import { create } from 'zustand';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 
@@ -9,12 +10,24 @@ interface LeaveGuardProps {
   onDiscard: () => void;
 }
 
+const useUnsavedCount = create<number>(() => 0);
+
+/** Some screen of the stack is guarded, so a link that would close it leads nowhere. */
+export function useUnsavedForm(): boolean {
+  return useUnsavedCount((count) => count > 0);
+}
+
 /** Asks before its screen closes on unsaved changes. */
 export function LeaveGuard({ unsaved, onDiscard }: LeaveGuardProps): ReactElement | null {
   const [blocked, setBlocked] = useState<{ repeat: () => void }>();
   const focused = useIsFocused();
   // Behind another screen there is nobody to ask, so the changes simply stay.
   usePreventRemove(unsaved, (removal) => setBlocked(focused ? removal : undefined));
+  useEffect(() => {
+    if (!unsaved) return;
+    useUnsavedCount.setState((count) => count + 1);
+    return () => useUnsavedCount.setState((count) => count - 1);
+  }, [unsaved]);
   if (!blocked) return null;
 
   const stay = (): void => setBlocked(undefined);

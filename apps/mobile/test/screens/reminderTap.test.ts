@@ -132,6 +132,16 @@ describe('a tap while the app is open', () => {
     expect(screen.getByText('40 min')).toBeOnTheScreen();
   });
 
+  it('leads back to a half-filled form that it opened over', async () => {
+    const { rung } = await wakeUp();
+    await launch('/routine');
+    await fireEvent.press(screen.getByRole('checkbox', { name: 'Saturday' }));
+    await settle(() => phone.tap(rung, LEFT));
+    await press('Back to my changes');
+    expect(path()).toBe('/routine');
+    expect(screen.getByRole('checkbox', { name: 'Saturday' })).toBeChecked();
+  });
+
   it('leaves another screen for the list when the alarm is long over', async () => {
     await saveAlarm();
     const rung = await sleepUntil(jan(6, 12));

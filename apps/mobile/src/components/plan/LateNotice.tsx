@@ -18,7 +18,7 @@ export function LateNotice({ plan, travelMinutes }: LateNoticeProps): ReactEleme
       title="You should already be up"
       text={
         pastDeparture
-          ? `Leave now and you arrive at about ${formatClock(arrivalIfLeavingNow, hour12)}.`
+          ? `Leave now and you arrive at about ${formatClock(arrivalIfLeavingNow, hour12)}, if nothing holds you up.`
           : 'Only the reminders that are still ahead will ring.'
       }
     />

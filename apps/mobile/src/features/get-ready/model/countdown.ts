@@ -19,7 +19,7 @@ export function countdownFor(alarm: Alarm, left: boolean, now: number, hour12: b
     const detail = `Leave at ${clock(alarm.departAt)} to reach ${due}.`;
     return { tone, lead: 'Leave in', figure: formatMinutes(minutesToLeave), detail };
   }
-  const detail = `Leave now and you reach ${alarm.place.name} at about ${clock(arrivalIfLeavingNow)}.`;
+  const detail = `Leave now and you reach ${alarm.place.name} at about ${clock(arrivalIfLeavingNow)}, if nothing holds you up.`;
   return minutesToLeave === 0
     ? { tone, lead: 'Time is up', figure: 'Leave now', detail }
     : {

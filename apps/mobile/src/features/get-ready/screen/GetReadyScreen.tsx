@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Inline } from '@/components/Card';
 import { Gone } from '@/components/Gone';
-import { showAlarms } from '@/components/links';
+import { useUnsavedForm } from '@/components/LeaveGuard';
+import { goBack, showAlarms } from '@/components/links';
 import { Mascot } from '@/components/Mascot';
 import { Page } from '@/components/Page';
 import { confirmLeaving } from '@/components/ring/confirmLeaving';
@@ -16,6 +17,15 @@ import { useScreenAlarm } from '@/components/useScreenAgenda';
 import { useClock } from '@/services/clock';
 import { corner, palette, space, tones } from '@/theme/tokens';
 import { countdownFor } from '../model/countdown';
+
+/** A reminder can open this screen over a half-filled form. */
+function WayOn(): ReactElement {
+  return useUnsavedForm() ? (
+    <Button label="Back to my changes" onPress={goBack} />
+  ) : (
+    <Button label="See my alarms" onPress={showAlarms} />
+  );
+}
 
 export function GetReadyScreen(): ReactElement {
   const alarm = useScreenAlarm();
@@ -36,7 +46,7 @@ export function GetReadyScreen(): ReactElement {
         !left && canMarkLeft(alarm, now) ? (
           <Button label="I’ve left" icon="walk" onPress={() => setLeft(true)} />
         ) : (
-          <Button label="See my alarms" onPress={showAlarms} />
+          <WayOn />
         )
       }
     >
