@@ -3,14 +3,14 @@ import { MemoryScheduler, MemoryStorage } from '@route-alarm/core/testing';
 import { randomUUID } from 'node:crypto';
 
 /** Browser storage for a user with this many routines and alarms, the first of them under way. */
-export async function seededStorage(routines: number, alarms: number) {
+export async function seededStorage(routines: number, alarms: number, now = Date.now()) {
   const storage = new MemoryStorage();
-  const scheduler = new MemoryScheduler(Date.now());
+  const scheduler = new MemoryScheduler(now);
   const agenda = await openAgenda({
     storage,
     scheduler,
     routes: localRoutes,
-    now: Date.now,
+    now: () => now,
     newId: randomUUID,
   });
   const trip = (number: number) => ({
@@ -29,11 +29,11 @@ export async function seededStorage(routines: number, alarms: number) {
   for (let number = 0; number < alarms; number++) {
     await agenda.saveAlarm({
       ...trip(number),
-      arrivalAt: Date.now() + 80 * 60_000 + (number * DAY) / 2,
+      arrivalAt: now + 80 * 60_000 + (number * DAY) / 2,
     });
   }
   for (let number = 0; number < routines; number++) {
-    const hour = (new Date().getHours() + 6 + (number % 12)) % 24;
+    const hour = (new Date(now).getHours() + 6 + (number % 12)) % 24;
     await agenda.saveRoutine({ ...trip(number), arrivalTime: `${hour}:15`, days: [1, 2, 3, 4, 5] });
   }
   const pending = await scheduler.listPending();
@@ -44,4 +44,10 @@ export async function seededStorage(routines: number, alarms: number) {
       JSON.stringify(reminder),
     ]),
   ];
+}
+
+/** Runs in the page. */
+export function installRecords(entries: string[][]) {
+  localStorage.clear();
+  for (const [key, value] of entries) localStorage.setItem(key, value);
 }

@@ -1,4 +1,5 @@
 import { expect, type App } from './app';
+import { installRecords, seededStorage } from './seed';
 
 type Visit = (name: string) => Promise<void>;
 
@@ -79,6 +80,26 @@ export const TOURS: Record<string, (app: App, visit: Visit) => Promise<void>> = 
     await app.page.context().setOffline(true);
     await app.tap('New alarm');
     await visit('offline');
+  },
+
+  async 'full lists'(app, visit) {
+    const now = '2027-01-06T10:40Z';
+    await app.page.addInitScript(installRecords, await seededStorage(4, 8, Date.parse(now)));
+    await app.open(now);
+    await visit('alarms-full');
+    await app.id('alarm-row').filter({ hasText: 'Routine' }).first().click();
+    await app.tap('Edit');
+    await visit('edit-choice');
+    await app.tap('The routine');
+    await app.page.getByRole('checkbox', { name: 'Saturday' }).click();
+    await app.tap('Back');
+    await visit('discard');
+    await app.tap('Discard', 'Delete this day');
+    await expect(app.button('Undo')).toBeVisible();
+    await visit('undo');
+    await app.tap('Undo');
+    await app.tab('Routines');
+    await visit('routines-full');
   },
 
   async 'refusals and damage'(app, visit) {
