@@ -54,7 +54,7 @@ export class App {
 
   /** Types into the open search and picks the first result that matches. */
   async pick(typed: string, result: RegExp) {
-    await this.page.getByPlaceholder('Station, airport').and(this.onShow()).last().fill(typed);
+    await this.page.getByPlaceholder('Station, town').and(this.onShow()).last().fill(typed);
     await this.tap(result);
   }
 

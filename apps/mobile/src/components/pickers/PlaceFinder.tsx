@@ -27,7 +27,7 @@ export function PlaceFinder({ label, onPick, children }: PlaceFinderProps): Reac
           // A field takes focus only as it mounts, and not while it is out of sight.
           key={`${opened}`}
           label={label}
-          placeholder="Station, airport, town or address"
+          placeholder="Station, town or address"
           value={typed}
           onChangeText={setTyped}
           // The keyboard would cover the favorites.

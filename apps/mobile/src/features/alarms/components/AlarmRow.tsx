@@ -7,7 +7,7 @@ import { Icon, IconCircle } from '@/components/Icon';
 import { openScreen } from '@/components/links';
 import { BigTime } from '@/components/plan/BigTime';
 import { Tap } from '@/components/Tap';
-import { MODES } from '@/components/trip/labels';
+import { MODES, wakeLabel } from '@/components/trip/labels';
 import { Txt } from '@/components/Txt';
 import { useClock } from '@/services/clock';
 import { cardShadow, corner, palette, space, tones } from '@/theme/tokens';
@@ -59,6 +59,9 @@ function AlarmRowView({ alarm }: { alarm: Alarm }): ReactElement {
           <Inline style={styles.top}>
             <IconCircle name={MODES[mode].icon} />
             <View style={styles.words}>
+              <Txt variant="caption" color={palette.slate}>
+                {wakeLabel(wakeAt)}
+              </Txt>
               <BigTime at={wakeAt} color={alarm.ring === 'over' ? palette.muted : undefined} />
               <Txt variant="strong" numberOfLines={2}>
                 {place.name}

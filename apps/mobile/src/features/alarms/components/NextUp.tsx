@@ -27,15 +27,15 @@ export function NextUp({ alarm }: { alarm: Alarm }): ReactElement {
 
   return (
     <View testID="next-up" style={styles.hero}>
-      <Inline>
-        <View style={styles.words}>
-          <Txt variant="label" color={tones[tone].text}>
-            {pastWake ? 'Leave at' : `${wakeLabel(wakeAt)} · ${formatDay(dateOf(wakeAt), today)}`}
-          </Txt>
+      <View>
+        <Txt variant="label" color={tones[tone].text}>
+          {pastWake ? 'Leave at' : `${wakeLabel(wakeAt)} · ${formatDay(dateOf(wakeAt), today)}`}
+        </Txt>
+        <Inline wrap style={styles.answer}>
           <BigTime large at={pastWake ? departAt : wakeAt} />
-        </View>
-        <Mascot tone={tone} size={88} />
-      </Inline>
+          <Mascot tone={tone} size={72} />
+        </Inline>
+      </View>
       <Txt variant="title" color={palette.slate}>
         {pastWake
           ? `Arrive ${formatClock(arrivalAt, hour12)} at ${place.name}`
@@ -53,4 +53,7 @@ export function NextUp({ alarm }: { alarm: Alarm }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ hero: { gap: space.sm }, words: { flex: 1 } });
+const styles = StyleSheet.create({
+  hero: { gap: space.sm },
+  answer: { justifyContent: 'space-between', columnGap: 0 },
+});

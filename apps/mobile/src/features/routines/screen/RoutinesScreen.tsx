@@ -42,7 +42,9 @@ export function RoutinesScreen(): ReactElement {
             <PhoneNotice needed={running} />
             {running && <PlatformNotice />}
             {some ? (
-              <Txt color={palette.slate}>Opening the app sets them further ahead.</Txt>
+              <Txt color={palette.slate}>
+                Each time you open the app, it sets your routines’ reminders further ahead.
+              </Txt>
             ) : (
               <Blank
                 title="No routines yet"
