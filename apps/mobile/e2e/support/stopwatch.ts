@@ -27,7 +27,7 @@ export function installStopwatch() {
   window.launched = window.untilShown(['[data-testid="alarm-row"]']);
 }
 
-/** From touching to the pressed look, which a slider lacks, and from lifting to each sign. */
+/** From touching to the pressed look, which sliders and wheels lack, and from lifting to each sign. */
 export async function timeTap(page: Page, target: Locator, signs: Sign[]) {
   await target.hover();
   // About as long as a person takes to find the next control.
@@ -40,8 +40,8 @@ export async function timeTap(page: Page, target: Locator, signs: Sign[]) {
         addEventListener(type, start, { once: true, capture: true });
       });
     const dimmed = () => Number(getComputedStyle(element).opacity) < 1;
-    window.pressed =
-      element.role === 'slider' ? NaN : timed('pointerdown', () => window.firstFrameWith(dimmed));
+    const slides = element.role === 'slider' || element.role === null;
+    window.pressed = slides ? NaN : timed('pointerdown', () => window.firstFrameWith(dimmed));
     window.results = Promise.all(
       awaited.map((sign) => timed('pointerup', () => window.untilShown(sign))),
     );
