@@ -10,8 +10,8 @@ interface TextSheetProps {
   label: string;
   hint: string;
   initial: string;
-  /** If it rejects, the sheet stays open with the text and the reason. */
-  onSave: (text: string) => Promise<void>;
+  /** If it fails, the sheet stays open with the text and the reason. */
+  onSave: (text: string) => void | Promise<void>;
   onClose: () => void;
 }
 
@@ -26,7 +26,13 @@ export function TextSheet({
   const [error, setError] = useState<string>();
   // Focusing it while the sheet is still off screen makes a browser scroll the sheet out of place.
   const input = useRef<ComponentRef<typeof TextInput>>(null);
-  const save = (): void => void onSave(text).then(onClose, (cause) => setError(explain(cause)));
+  const saveAndClose = async (): Promise<void> => {
+    // A draft takes the text at once. Not waiting for it closes the sheet in the same render.
+    const writing = onSave(text);
+    if (writing) await writing;
+    onClose();
+  };
+  const save = (): void => void saveAndClose().catch((cause) => setError(explain(cause)));
 
   return (
     <Sheet

@@ -28,9 +28,10 @@ export const ChecklistEditor = memo(function ChecklistEditor(
     ...added,
     ...items.slice(start + count),
   ];
-  const change = async (checklist: string[]): Promise<void> =>
+  const change = (checklist: string[]): void | Promise<void> =>
     onChange({ checklist: accept(checklistSchema, checklist) });
-  const rearrange = (checklist: string[]): void => void change(checklist).catch(reportFailure);
+  const rearrange = (checklist: string[]): void =>
+    void Promise.resolve(change(checklist)).catch(reportFailure);
   const swapWithNext = (position: number): void =>
     rearrange(spliced(position, 2, ...items.slice(position, position + 2).reverse()));
 

@@ -25,7 +25,7 @@ function RoutineForm({ routine }: { routine?: RoutineRecord }): ReactElement {
   return (
     <Page
       title={routine ? 'Edit routine' : 'New routine'}
-      foot={<Button label="Save routine" disabled={busy} onPress={save} />}
+      foot={<Button label={busy ? 'Saving…' : 'Save routine'} disabled={busy} onPress={save} />}
     >
       <ArrivalCard draft={draft} onChange={change}>
         <DayChips days={draft.days} error={daysError} onChange={(days) => change({ days })} />

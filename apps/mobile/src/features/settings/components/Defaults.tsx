@@ -6,6 +6,7 @@ import { ChecklistEditor } from '@/components/trip/ChecklistEditor';
 import { ModeSwitch } from '@/components/trip/ModeSwitch';
 import { PrepSlider } from '@/components/trip/PrepSlider';
 import { Txt } from '@/components/Txt';
+import { useEarlyAnswer } from '@/components/useEarlyAnswer';
 import { agenda, useAgenda } from '@/services/agenda';
 import { Group } from './Group';
 
@@ -20,6 +21,9 @@ function changeTemplate({ checklist }: { checklist: string[] }): Promise<void> {
 export function Defaults(): ReactElement {
   const settings = useAgenda(({ records }) => records.settings);
   const [prepText, setPrepText] = useState(`${settings.defaultPrepMinutes}`);
+  const [mode, setMode] = useEarlyAnswer(settings.defaultMode, (defaultMode) =>
+    changeSettings({ defaultMode }),
+  );
   return (
     <Group title="For new alarms and routines">
       <Card>
@@ -30,11 +34,7 @@ export function Defaults(): ReactElement {
           onSettle={(defaultPrepMinutes) => changeSettings({ defaultPrepMinutes })}
         />
         <Txt variant="strong">Default mode</Txt>
-        <ModeSwitch
-          label="Default mode"
-          mode={settings.defaultMode}
-          onChange={(defaultMode) => changeSettings({ defaultMode })}
-        />
+        <ModeSwitch label="Default mode" mode={mode} onChange={setMode} />
       </Card>
       <ChecklistEditor
         title="Checklist template"
