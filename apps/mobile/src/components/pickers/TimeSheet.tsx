@@ -22,7 +22,8 @@ interface TimeSheetProps {
   onClose: () => void;
 }
 
-export function TimeSheet({ initial, onPick, onClose }: TimeSheetProps): ReactElement {
+/** Apart from its sheet, so that a turning wheel does not redraw that too. */
+function TimeChoice({ initial, onPick, onClose }: TimeSheetProps): ReactElement {
   const { hour12 } = useClock();
   const [[hour, minute], setTime] = useState(splitWallTime(initial));
   const [typed, setTyped] = useState('');
@@ -49,7 +50,7 @@ export function TimeSheet({ initial, onPick, onClose }: TimeSheetProps): ReactEl
   const hours = hour12 ? HOURS_12 : HOURS_24;
   const onWheel = hour % hours.length;
   return (
-    <Sheet title="Arrival time" onClose={onClose}>
+    <>
       {/* The field below does the same for screen readers and keyboards. */}
       <View aria-hidden style={styles.wheels}>
         <View style={styles.band} />
@@ -89,6 +90,14 @@ export function TimeSheet({ initial, onPick, onClose }: TimeSheetProps): ReactEl
         onSubmitEditing={confirm}
       />
       <Button label={`Use ${formatWallTime(hour, minute, hour12)}`} onPress={confirm} />
+    </>
+  );
+}
+
+export function TimeSheet(props: TimeSheetProps): ReactElement {
+  return (
+    <Sheet title="Arrival time" onClose={props.onClose}>
+      <TimeChoice {...props} />
     </Sheet>
   );
 }
