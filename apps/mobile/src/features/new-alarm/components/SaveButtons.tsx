@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { say, useAttempt } from '@/components/feedback';
 import { openScreen, showAlarms, showConverted } from '@/components/links';
+import { useFrontFirst } from '@/components/screenState';
 import { changeAlarmDraft, useAlarmDraft } from '@/components/trip/alarmDraft';
 import { savableTrip } from '@/components/trip/tripDraft';
 import { agenda, requestRinging } from '@/services/agenda';
@@ -29,7 +30,7 @@ async function saveRoutine(input: AlarmInput): Promise<void> {
 }
 
 export function SaveButtons(): ReactElement {
-  const editing = useAlarmDraft((draft) => draft.editing !== undefined);
+  const editing = useFrontFirst(useAlarmDraft((draft) => draft.editing !== undefined));
   const [busy, run] = useAttempt();
   const submit = (event: string, save: (input: AlarmInput) => Promise<void>): void =>
     run(event, async () => {

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LeaveGuard } from '@/components/LeaveGuard';
 import { Page } from '@/components/Page';
+import { useFrontFirst } from '@/components/screenState';
 import { changeAlarmDraft, useAlarmDraft } from '@/components/trip/alarmDraft';
 import { Txt } from '@/components/Txt';
 import { corner, palette, space } from '@/theme/tokens';
@@ -41,7 +42,7 @@ function StepMarker({ step }: { step: number }): ReactElement {
 }
 
 export function StepPage({ step, children, ...page }: StepPageProps): ReactElement {
-  const editing = useAlarmDraft((draft) => draft.editing);
+  const editing = useFrontFirst(useAlarmDraft((draft) => draft.editing));
   const unsaved = useAlarmDraft((draft) => draft.unsaved && draft.firstStep === step);
   // A reload or a link can open a later step with no draft behind it.
   const lost = useAlarmDraft((draft) => step > 1 && !draft.place);

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
+import { Later } from '@/components/Later';
 import { openScreen } from '@/components/links';
 import { Notice } from '@/components/Notice';
-import { useFrontFirst } from '@/components/screenState';
+import { useFrontFirst, useOpened } from '@/components/screenState';
 import { changeAlarmDraft, useAlarmDraft, type AlarmDraft } from '@/components/trip/alarmDraft';
 import { ArrivalCard } from '@/components/trip/ArrivalCard';
 import { useStartFromPosition, useTripPreview } from '@/components/trip/useTrip';
@@ -11,11 +12,16 @@ import { DateRow } from '../components/DateRow';
 import { StepPage } from '../components/StepPage';
 import { arrivalOf } from '../model/arrival';
 
-function ArrivalStep({ draft }: { draft: AlarmDraft }): ReactElement {
-  const { refusal } = arrivalOf(draft, useClock().now);
-  // Both start a step early, so that Review opens with its answer.
+/** Finds the start and the route a step early, so that Review opens with its answer. */
+function HeadStart({ draft }: { draft: AlarmDraft }): null {
   useStartFromPosition({ draft, onChange: changeAlarmDraft });
   useTripPreview(draft);
+  return null;
+}
+
+function ArrivalStep({ draft }: { draft: AlarmDraft }): ReactElement {
+  const { refusal } = arrivalOf(draft, useClock().now);
+  const opened = useOpened();
 
   return (
     <StepPage
@@ -32,6 +38,11 @@ function ArrivalStep({ draft }: { draft: AlarmDraft }): ReactElement {
       <ArrivalCard draft={draft} onChange={changeAlarmDraft}>
         <DateRow date={draft.date} fixed={draft.editing?.instance !== undefined} />
       </ArrivalCard>
+      {opened && (
+        <Later>
+          <HeadStart draft={draft} />
+        </Later>
+      )}
     </StepPage>
   );
 }

@@ -21,15 +21,16 @@ import { arrivalOf } from '../model/arrival';
 function ReviewCards(): ReactElement {
   const draft = useFrontFirst(useAlarmDraft());
   const preview = useTripPreview(draft);
-  const { arrivalAt, refusal } = arrivalOf(draft, useClock().now);
+  const { now } = useClock();
   const opened = useOpened();
-  const { trip, route } = preview;
-  const plan = trip && route && planTrip({ ...trip, ...route, arrivalAt });
   // What is missing comes first, and then stays put so that nothing moves under the user's typing.
   const [wasMissing, setWasMissing] = useState(false);
   const travelFirst = wasMissing || !!preview.routeTrouble || draft.position === 'unavailable';
   if (opened && travelFirst && !wasMissing) setWasMissing(true);
 
+  const { arrivalAt, refusal } = arrivalOf(draft, now);
+  const { trip, route } = preview;
+  const plan = trip && route && planTrip({ ...trip, ...route, arrivalAt });
   const cards = [
     <PlanSummary
       key="plan"
