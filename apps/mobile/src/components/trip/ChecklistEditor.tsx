@@ -30,9 +30,14 @@ export const ChecklistEditor = memo(function ChecklistEditor(
   ];
   const change = (checklist: string[]): void | Promise<void> =>
     onChange({ checklist: accept(checklistSchema, checklist) });
-  const rearrange = (checklist: string[]): void =>
-    void Promise.resolve(change(checklist)).catch(reportFailure);
-  const swapWithNext = (position: number): void =>
+  const rearrange = async (checklist: string[]): Promise<void> => {
+    try {
+      await change(checklist);
+    } catch (error) {
+      reportFailure(error);
+    }
+  };
+  const swapWithNext = (position: number): Promise<void> =>
     rearrange(spliced(position, 2, ...items.slice(position, position + 2).reverse()));
 
   return (
