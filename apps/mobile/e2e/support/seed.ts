@@ -33,7 +33,7 @@ export async function seededStorage(routines: number, alarms: number, now = Date
     });
   }
   for (let number = 0; number < routines; number++) {
-    const hour = (new Date(now).getHours() + 6 + (number % 12)) % 24;
+    const hour = (new Date(now).getUTCHours() + 6 + (number % 12)) % 24;
     await agenda.saveRoutine({ ...trip(number), arrivalTime: `${hour}:15`, days: [1, 2, 3, 4, 5] });
   }
   const pending = await scheduler.listPending();
