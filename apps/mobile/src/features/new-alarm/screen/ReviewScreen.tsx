@@ -28,6 +28,7 @@ function ReviewCards(): ReactElement {
   const travelFirst = wasMissing || !!preview.routeTrouble || draft.position === 'unavailable';
   if (opened && travelFirst && !wasMissing) setWasMissing(true);
 
+  // Below the hooks, or the React Compiler does not cache the plan.
   const { arrivalAt, refusal } = arrivalOf(draft, now);
   const { trip, route } = preview;
   const plan = trip && route && planTrip({ ...trip, ...route, arrivalAt });
